@@ -1,0 +1,45 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from core.naming import convert_to_camel_case
+
+
+class CamelCaseSerializer(serializers.Serializer):
+    """Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+    Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+    would need the camelCase name: use validate, or a field's validators, instead.
+    """
+
+    def get_fields(self) -> dict[str, Any]:
+        renamed_fields = {}
+        for name, field in super().get_fields().items():
+            json_name = convert_to_camel_case(name)
+            if isinstance(field, serializers.SerializerMethodField):
+                field.method_name = field.method_name or f"get_{name}"
+            elif json_name != name and field.source is None:
+                field.source = name
+            renamed_fields[json_name] = field
+        return renamed_fields
+
+
+class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer):
+    pass
+
+
+class FieldErrorSerializer(CamelCaseSerializer):
+    code = serializers.CharField()
+    message = serializers.CharField()
+
+
+class ErrorSerializer(FieldErrorSerializer):
+    fields = serializers.DictField(child=FieldErrorSerializer(), required=False)  # type: ignore[assignment]
+    retry_after_seconds = serializers.IntegerField(required=False)
+
+
+def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
+    """Return the validated data, keyed in snake_case, or raise the 400 response."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
