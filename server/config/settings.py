@@ -5,8 +5,13 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
+
+for variable_name in ("SECRET_KEY", "EMAIL_URL"):
+    if not env.str(variable_name, default="").strip():
+        raise ImproperlyConfigured(f"The environment variable {variable_name} is required and must not be empty.")
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 DATA_DIRECTORY = BASE_DIR / "data"
@@ -31,6 +36,7 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
+    "axes",
     # Each app imports only the apps listed above it.
     "core",
     "accounts",
@@ -50,12 +56,14 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "core.middleware.JsonGZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "axes.middleware.AxesMiddleware",
     # Last and synchronous, so that under ASGI the whole chain runs on one thread.
     "core.middleware.add_api_headers",
 ]
@@ -88,7 +96,45 @@ MEDIA_ROOT = env.path("MEDIA_ROOT", default=DATA_DIRECTORY / "media").root
 FILE_UPLOAD_PERMISSIONS = 0o600
 FILE_UPLOAD_DIRECTORY_PERMISSIONS = 0o700
 STATIC_URL = "static/"
-STATIC_ROOT = BASE_DIR / "static"
+# The admin's files are served from the installed packages, so there is no collectstatic step.
+WHITENOISE_USE_FINDERS = True
+
+# uvicorn takes the scheme from X-Forwarded-Proto, and only from trusted proxies.
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = not DEBUG
+# A redirect cannot protect a token that was already sent, and probes reach uvicorn over loopback HTTP.
+SECURE_REDIRECT_EXEMPT = [r"^(api/|integration/|health$)"]
+SECURE_HSTS_SECONDS = 0 if DEBUG else int(timedelta(days=365).total_seconds())
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
+SESSION_COOKIE_AGE = int(timedelta(hours=12).total_seconds())
+AUTHENTICATION_BACKENDS = ["axes.backends.AxesStandaloneBackend", "django.contrib.auth.backends.ModelBackend"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator", "OPTIONS": {"min_length": 12}},
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+AXES_FAILURE_LIMIT = 5
+AXES_COOLOFF_TIME = timedelta(minutes=15)
+# By the pair: an office shares one address, and a lockout by name alone would let anyone lock staff out.
+AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]
+AXES_RESET_ON_SUCCESS = True
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"redacting": {"()": "operations.log_format.RedactingFormatter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {
+        "django": {"handlers": [], "level": "WARNING"},
+        # Its warnings repeat the access log's 4xx lines.
+        "django.request": {"level": "ERROR"},
+        # Its warnings quote the typed user name and the address. The admin lists the attempts.
+        "axes": {"level": "ERROR"},
+    },
+}
 
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
@@ -120,6 +166,8 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 60
 CELERY_BEAT_SCHEDULE = {
+    "record-heartbeat": {"task": "operations.tasks.record_heartbeat", "schedule": 30},
+    "delete-expired-records": {"task": "operations.tasks.delete_expired_records", "schedule": timedelta(hours=1)},
     "announce-scheduled-versions": {"task": "sync.tasks.announce_scheduled_versions", "schedule": 60},
 }
 
