@@ -1,0 +1,160 @@
+"""Select the issuing authority: from its label, or else from the organisations that the document names."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from extraction.content import PageContent
+from extraction.fields.candidates import TRAVEL_DOCUMENT_TYPES, Candidate, select_candidate, weigh_link
+from extraction.layout import Span
+from extraction.result import ExtractedField
+from extraction.text import collapse_whitespace, compact_text, is_latin
+from extraction.vocabulary import contains_word, load_vocabulary
+
+TRAVEL_LABEL_WEIGHTS = {"authority": 1.0, "issued_by": 1.0, "authority_place": 0.9, "issue_place": 0.9}
+CERTIFICATE_LABEL_WEIGHTS = {"authority": 1.1, "issued_by": 1.05, "facility": 0.55}
+STATE_DOCUMENT_WEIGHTS = {"administrations": 0.92, "ministries": 0.75, "facilities": 0.5}
+FACILITY_DOCUMENT_WEIGHTS = {"administrations": 0.88, "ministries": 0.65, "facilities": 0.92}
+STATE_DOCUMENT_TYPES = ("coc", "coe", "seaman_book", "visa")
+MIN_UNLABELLED_CONFIDENCE = 0.78
+
+
+def select_authority(
+    pages: Sequence[PageContent], document_type: str, holder_name: ExtractedField | None
+) -> ExtractedField | None:
+    if document_type in TRAVEL_DOCUMENT_TYPES:
+        data_pages = [page for page in pages if page.mrz] or pages
+        candidates = [found for page in data_pages for found in find_labelled(page, TRAVEL_LABEL_WEIGHTS)]
+        if not candidates and document_type == "passport":
+            candidates = [found for page in data_pages for found in find_beside_dates(page, holder_name)]
+        if candidates or document_type == "passport":
+            return select_candidate(candidates)
+    weights = dict(CERTIFICATE_LABEL_WEIGHTS)
+    if document_type == "coe":
+        # On an endorsement, "issued by" usually names the state that issued the endorsed certificate.
+        weights["issued_by"] = 0.6
+    if document_type == "seaman_book":
+        weights["authority_place"] = 0.45
+    candidates = [found for page in pages for found in find_labelled(page, weights)]
+    return select_candidate(candidates + [found for page in pages for found in find_organisations(page, document_type)])
+
+
+def format_authority(text: str) -> str:
+    """Remove an article, a bracketed abbreviation and the full stop of a sentence."""
+    text = re.sub(r"^[Tt]he |^THE | ?\([^)]*\)?$", "", collapse_whitespace(text))
+    return re.sub(r"(?<=\w{4})\.$", "", text).strip(" ,;-")
+
+
+def find_labelled(page: PageContent, weights: dict[str, float]) -> Iterator[Candidate]:
+    for link in page.get_links(*weights):
+        value = link.value
+        is_prose = link.label.is_embedded and link.label.span.block is value.block
+        if is_prose or value.text[0].islower():
+            sentence = Span(value.page, value.block, value.start, len(value.block.text))
+            names = [name for name in find_proper_names(sentence) if name.start - value.start <= len("the ")]
+            if names and get_category(names[0].text):
+                yield Candidate(format_authority(names[0].text), names[0], weigh_link(link, weights[link.label.kind]))
+        elif len(compact_text(value.text)) >= 3 and link.cost < 2.6:
+            text = " ".join(line.text for line in (value, *find_continuation(page, value)))
+            yield Candidate(format_authority(select_language(text)), value, weigh_link(link, weights[link.label.kind]))
+
+
+def select_language(text: str) -> str:
+    """Of "A / B", where both are names of the organisation, return the first in Latin script."""
+    parts = [part for part in text.split(" / ") if is_latin(part) and get_category(part)]
+    return parts[0] if parts else text
+
+
+def find_continuation(page: PageContent, line: Span) -> list[Span]:
+    """Return the second line of a value that wraps: directly below, aligned, in the same size and case."""
+    return [
+        phrase
+        for phrase in page.phrases
+        if 0.5 < (phrase.box.center_y - line.box.center_y) / line.line_height < 1.35
+        and abs(phrase.box.left - line.box.left) < line.line_height
+        and 0.8 < phrase.line_height / line.line_height < 1.25
+        and phrase.text.isupper() == line.text.isupper()
+        and phrase.confidence > 0.9
+        and phrase.text == phrase.block.text
+        and page.get_link(phrase) is None
+        and not (get_category(phrase.text) and get_category(line.text))
+    ][:1]
+
+
+def find_beside_dates(page: PageContent, holder_name: ExtractedField | None) -> Iterator[Candidate]:
+    """On a passport with unreadable labels, the authority is the only text in capitals level with the last dates."""
+    dates = sorted(page.dates, key=lambda span: page.dates[span].interpretations[0])[-2:]
+    if page.mrz is None or len(dates) < 2:
+        return
+    top, left = min(span.box.top for span in dates), min(span.box.left for span in dates)
+    name_words = holder_name.value.upper().split() if holder_name else []
+    phrases = [
+        phrase
+        for phrase in page.phrases
+        if top < phrase.box.center_y < page.mrz.expiry_span.box.top
+        and phrase.box.left > left - phrase.line_height
+        and phrase.text.isupper()
+        and len(compact_text(phrase.text)) >= 4
+        and phrase.confidence >= MIN_UNLABELLED_CONFIDENCE
+        and not any(word in name_words for word in phrase.text.split())
+        and not contains_word(phrase.text, "organisations", "stop_words")
+        and ((link := page.get_link(phrase)) is None or link.cost > 1.5)
+    ]
+    if len(phrases) == 1:
+        yield Candidate(format_authority(phrases[0].text), phrases[0], 0.6)
+
+
+def get_category(text: str) -> str | None:
+    categories = ("facilities", "administrations", "ministries")
+    return next((category for category in categories if contains_word(text, "organisations", category)), None)
+
+
+def find_proper_names(span: Span) -> Iterator[Span]:
+    """Yield each run of capitalised words. A run continues on the next line only inside a sentence."""
+    connector = "|".join(load_vocabulary("organisations")["connectors"])
+    word = r"(?:[A-ZÀ-Þ]\w{0,3}\.(?:\w\.)*|[\"«“]?[A-ZÀ-Þ][\w'’-]*[\"»”]?|&)"
+    separator = rf"(?:\s(?:(?:{connector})\s){{1,2}}| |,? (?=Inc|INC|Ltd|LTD)|\n(?=[^\n]* [a-z]{{4}}))"
+    for match in re.finditer(rf"(?<!\w){word}(?:{separator}{word})*", span.text.replace("\t", "|")):
+        yield span.slice_text(*match.span())
+
+
+def find_organisations(page: PageContent, document_type: str) -> Iterator[Candidate]:
+    weights = STATE_DOCUMENT_WEIGHTS if document_type in STATE_DOCUMENT_TYPES else FACILITY_DOCUMENT_WEIGHTS
+    names = [
+        name
+        for block in page.blocks
+        for name in find_proper_names(block)
+        if get_category(name.text)
+        and len(name.text.split()) > 1
+        and not contains_word(name.text, "organisations", "stop_words")
+        and not any(label.span.text == name.text for label in page.labels)
+    ]
+    first_value_top = min((link.value.box.top for link in page.links if link.cost < 1.5), default=float("inf"))
+    for index, name in enumerate(names):
+        weight = weights[get_category(name.text) or ""] - 0.05 * min(index, 3) - 0.1 * name.page.index
+        if name.box.top > first_value_top:
+            weight -= 0.08
+        if is_mention(page, name):
+            weight -= 0.35
+        yield Candidate(format_authority(join_heading(page, name)), name, weight)
+
+
+def is_mention(page: PageContent, name: Span) -> bool:
+    """Whether the organisation only approved the issuer, or only held the course."""
+    nearby_text = name.preceding_text[-45:] + name.text + name.following_text[:12]
+    links = page.get_links("facility", "issued_by", "other_text")
+    is_value = any(link.value.block is name.block and link.value.start <= name.start < link.value.end for link in links)
+    return is_value or contains_word(nearby_text, "organisations", "mention_cues")
+
+
+def join_heading(page: PageContent, name: Span) -> str:
+    """Complete a heading that wraps before or after a connector, as in "Directorate General" "of Shipping"."""
+    connectors = load_vocabulary("organisations")["connectors"]
+    line = collapse_whitespace(name.text + name.following_text)
+    for block in page.blocks:
+        is_next_line = 0.5 < (block.box.center_y - name.box.center_y) / name.line_height < 1.7
+        is_joined = line.split()[-1].lower() in connectors or block.text.split()[0].lower() in connectors
+        is_short = len(line.split()) <= len(name.text.split()) + 2 and len(block.text.split()) <= 5
+        is_heading = is_short and block.box.measure_horizontal_overlap(name.box) > 0
+        if is_next_line and is_joined and is_heading and not re.match("(?i)the ", block.text):
+            return f"{line} {block.text}"
+    return name.text

@@ -1,0 +1,110 @@
+"""Parse the machine-readable zone (ICAO 9303: TD1, TD2, TD3, MRV-A and MRV-B) from OCR text.
+
+OCR miscounts runs of fillers, so fields are located by their check digits and not by the length of the line.
+"""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from itertools import combinations, cycle
+
+from extraction.dates import build_date
+from extraction.text import fold_text, replace_homoglyphs
+
+TO_DIGITS = str.maketrans("OQDILZSGB", "000112568")
+TO_LETTERS = str.maketrans("0124568", "OIZASGB")
+FILLER_LOOKALIKES = "<>«‹〈くへヘ人^"
+NUMBER_LENGTH = 9
+TYPE_AND_STATE_LENGTH = 5
+DATES_PATTERN = re.compile(r"(?=(\d{6})(\d)[A-Z<](\d{6})(\d))")
+
+
+@dataclass(frozen=True)
+class MrzDates:
+    """start is the index of the birth date in the line. The century of birth_date is a guess."""
+
+    start: int
+    birth_date: date | None
+    expiry_date: date
+
+
+@dataclass(frozen=True)
+class MrzName:
+    document_code: str
+    issuing_state: str
+    surnames: list[str]
+    given_names: list[str]
+    is_truncated: bool
+
+
+def normalize_character(character: str) -> str:
+    """Return a character of the MRZ alphabet, or an empty string."""
+    if character in FILLER_LOOKALIKES:
+        return "<"
+    letter = fold_text(replace_homoglyphs(character)).upper()
+    return letter if letter.isascii() and letter.isalnum() and len(letter) == 1 else ""
+
+
+def calculate_check_digit(text: str) -> str:
+    values = (0 if character == "<" else int(character, 36) for character in text)
+    return str(sum(value * weight for value, weight in zip(values, cycle((7, 3, 1)))) % 10)
+
+
+def parse_date(digits: str) -> date | None:
+    return build_date(digits[:2], int(digits[2:4]), int(digits[4:]))
+
+
+def parse_dates(line: str) -> MrzDates | None:
+    """Find the birth date, sex and expiry date in a normalised line. Both check digits must hold."""
+    for match in DATES_PATTERN.finditer(line.translate(TO_DIGITS)):
+        birth, birth_check, expiry, expiry_check = match.groups()
+        is_valid = calculate_check_digit(birth) == birth_check and calculate_check_digit(expiry) == expiry_check
+        if is_valid and (expiry_date := parse_date(expiry)):
+            return MrzDates(match.start(), parse_date(birth), expiry_date)
+    return None
+
+
+def parse_number(field: str) -> str | None:
+    """Return the number in a field of 9 characters and a check digit, or None if the check digit fails.
+
+    Only O and 0 are exchanged to satisfy the check digit: with more freedom, a wrong number would pass by chance.
+    """
+    if len(field) != NUMBER_LENGTH + 1:
+        return None
+    for number in generate_zero_variants(field[:-1]):
+        if is_valid_number(number, field[-1]) and re.fullmatch(r"[A-Z0-9]{5,}<*", number):
+            return number.rstrip("<")
+    return None
+
+
+def is_valid_number(number: str, check_character: str) -> bool:
+    return calculate_check_digit(number.ljust(NUMBER_LENGTH, "<")) == check_character.translate(TO_DIGITS)
+
+
+def generate_zero_variants(number: str) -> Iterator[str]:
+    """Yield number with zeros only, then with the letter O in the two positions that hold a series."""
+    digits = number.replace("O", "0")
+    indexes = [index for index in (0, 1) if digits[index] == "0"]
+    for count in range(len(indexes) + 1):
+        for chosen in combinations(indexes, count):
+            variant = "".join("O" if index in chosen else character for index, character in enumerate(digits))
+            if not re.match(r"\dO", variant):
+                yield variant
+
+
+def parse_name(line: str, *, has_prefix: bool, line_length: int) -> MrzName | None:
+    """has_prefix tells whether the document code and the issuing state precede the name, as in all but TD1."""
+    letters = line.translate(TO_LETTERS)
+    prefix = letters[:TYPE_AND_STATE_LENGTH] if has_prefix else ""
+    name_field = letters[len(prefix) :].split("<<<")[0]
+    if "<" not in line or not re.fullmatch(r"[A-Z][A-Z<]+", name_field):
+        return None
+    surnames, _, given_names = name_field.partition("<<")
+    return MrzName(
+        document_code=prefix[:1],
+        issuing_state=prefix[2:],
+        surnames=surnames.replace("<", " ").split(),
+        given_names=given_names.replace("<", " ").split(),
+        is_truncated=len(prefix + name_field) >= line_length and not name_field.endswith("<"),
+    )
