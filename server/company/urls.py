@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from company import views
+
+urlpatterns = [path("company", views.CompanyView.as_view())]

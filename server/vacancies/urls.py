@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from vacancies import views
+
+urlpatterns = [
+    path("vacancies", views.VacancyListView.as_view()),
+    path("vacancies/<uuid:id>/apply", views.VacancyApplyView.as_view()),
+]
