@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crew import views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+    path("profile/availability", views.AvailabilityView.as_view()),
+    path("sea-service", views.SeaServiceListView.as_view()),
+]
