@@ -166,6 +166,8 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 60
 CELERY_BEAT_SCHEDULE = {
+    "expire-overdue-extractions": {"task": "documents.tasks.expire_overdue_extractions", "schedule": 15},
+    "delete-expired-uploads": {"task": "documents.tasks.delete_expired_uploads", "schedule": 3600},
     "record-heartbeat": {"task": "operations.tasks.record_heartbeat", "schedule": 30},
     "delete-expired-records": {"task": "operations.tasks.delete_expired_records", "schedule": timedelta(hours=1)},
     "announce-scheduled-versions": {"task": "sync.tasks.announce_scheduled_versions", "schedule": 60},
