@@ -89,6 +89,403 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/company:
+    get:
+      operationId: company_retrieve
+      description: The company's crewing and emergency contacts and its complaint
+        procedure.
+      tags:
+      - company
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/documents:
+    get:
+      operationId: documents_list
+      description: The user's documents, newest first, archived ones included.
+      tags:
+      - documents
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: documents_create
+      description: |-
+        Add a document and start extraction.
+
+        Refusal codes: no_files, too_many_files, pdf_not_alone, file_empty, file_too_large, image_too_large,
+        unsupported_file_type, file_damaged, pdf_password_protected, document_limit_reached,
+        replaced_document_not_found, replaced_type_mismatch, upload_not_found, upload_incomplete.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      tags:
+      - documents
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/DocumentCreationRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentCreationRequest'
+        required: true
+      security:
+      - crewToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/documents/{id}:
+    get:
+      operationId: documents_retrieve
+      description: One document. Its status leaves extracting within 60 seconds of
+        the upload.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: documents_destroy
+      description: Delete a document that is not verified, with its files.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - crewToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/documents/{id}/archive:
+    post:
+      operationId: documents_archive_create
+      description: Archive a verified document.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/documents/{id}/confirm:
+    post:
+      operationId: documents_confirm_create
+      description: |-
+        Send the reviewed values to the office.
+
+        Field codes: issue_date_in_future on issueDate; expiry_required, expiry_conflict and expiry_not_after_issue
+        on expiryDate.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentConfirmationRequest'
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/documents/{id}/files/{index}:
+    get:
+      operationId: documents_files_retrieve
+      description: One stored file of a document, by its index in fileKeys.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - documents
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/forms:
+    get:
+      operationId: forms_list
+      description: Forms and declarations, the earliest due date first.
+      tags:
+      - forms
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/forms/{id}/draft:
+    post:
+      operationId: forms_draft_create
+      description: Save incomplete answers. A submitted or accepted form gives 409
+        invalid_transition.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormDraftRequest'
+        required: true
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/forms/{id}/signatures/{key}:
+    get:
+      operationId: forms_signatures_retrieve
+      description: The image of a signature answer.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/forms/{id}/submit:
+    post:
+      operationId: forms_submit_create
+      description: Validate the answers, send them to the office and lock the form.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormSubmitRequest'
+        required: true
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/me:
     get:
       operationId: me_retrieve
@@ -186,8 +583,349 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/profile:
+    get:
+      operationId: profile_retrieve
+      description: The user's profile.
+      tags:
+      - profile
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: profile_partial_update
+      description: Merge edits into pendingChanges, for review by staff.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileEditsRequest'
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/profile/availability:
+    put:
+      operationId: profile_availability_update
+      description: Tell the office from which date the user can join. It takes effect
+        without review.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvailabilityRequest'
+        required: true
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/sea-service:
+    get:
+      operationId: sea_service_list
+      description: Contracts, the latest sign-on first.
+      tags:
+      - sea-service
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SeaService'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/uploads:
+    post:
+      operationId: uploads_create
+      description: |-
+        Start a tus 1.0.0 upload of at most 15 MB. It expires 60 days after its last chunk.
+
+        The same Idempotency-Key returns the same upload while it exists, and may be used again for POST /documents.
+        The response has the headers Location and Upload-Offset. Refusal codes: file_empty, file_too_large,
+        upload_quota_exceeded.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: header
+        name: Upload-Length
+        schema:
+          type: integer
+        required: true
+      tags:
+      - uploads
+      security:
+      - crewToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/uploads/{id}:
+    patch:
+      operationId: uploads_partial_update
+      description: |-
+        Append at most 256 KB. The response header Upload-Offset gives the new offset.
+
+        HEAD on this path gives the current Upload-Offset. Refusal codes: upload_not_found (404),
+        upload_offset_mismatch (409), chunk_too_large and upload_length_exceeded (413).
+      parameters:
+      - in: header
+        name: Upload-Offset
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/offset+octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - crewToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: uploads_destroy
+      description: Discard an upload and its bytes.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - crewToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/vacancies:
+    get:
+      operationId: vacancies_list
+      description: Open vacancies, and closed ones that the user applied to, by closing
+        date.
+      tags:
+      - vacancies
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Vacancy'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/vacancies/{id}/apply:
+    post:
+      operationId: vacancies_apply_create
+      description: Apply to a vacancy. A refusal is 409, with the code already_applied
+        or vacancy_closed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vacancies
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vacancy'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AssignedTemplate:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        title:
+          type: string
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateField'
+      required:
+      - fields
+      - title
+    AvailabilityRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+          description: A past date is accepted; null clears it.
+      required:
+      - availableFrom
+    Company:
+      type: object
+      description: A value that the company has not sent is an empty string.
+      properties:
+        name:
+          type: string
+        crewingName:
+          type: string
+          description: The person or desk that handles crewing.
+        crewingPhone:
+          type: string
+        crewingEmail:
+          type: string
+        crewingHours:
+          type: string
+          description: Opening hours, as free text.
+        crewingAddress:
+          type: string
+        emergencyName:
+          type: string
+          description: The person or desk that answers emergencies.
+        emergencyPhone:
+          type: string
+        emergencyEmail:
+          type: string
+        complaintProcedure:
+          type: string
+          description: Plain text, with line breaks.
+      required:
+      - complaintProcedure
+      - crewingAddress
+      - crewingEmail
+      - crewingHours
+      - crewingName
+      - crewingPhone
+      - emergencyEmail
+      - emergencyName
+      - emergencyPhone
+      - name
     CredentialsRequest:
       type: object
       description: |-
@@ -281,6 +1019,210 @@ components:
       - id
       - resourceVersions
       - role
+    Document:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          type: string
+          description: |-
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+          x-spec-enum-id: f580abe2852a0f1e
+        status:
+          enum:
+          - extracting
+          - review_needed
+          - submitted
+          - verified
+          - rejected
+          type: string
+          description: |-
+            * `extracting` - extracting
+            * `review_needed` - review_needed
+            * `submitted` - submitted
+            * `verified` - verified
+            * `rejected` - rejected
+          x-spec-enum-id: 6c85fd675ba1c624
+        title:
+          type: string
+        note:
+          type: string
+        fileKeys:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: One opaque key per file, which changes with its content. Download
+            a file by its index here.
+        mime:
+          type: string
+          description: image/jpeg or application/pdf; empty for a document with no
+            files.
+        sizeBytes:
+          type: integer
+          description: The total of the stored files.
+        extracted:
+          allOf:
+          - $ref: '#/components/schemas/ExtractedValues'
+          description: What was read, until the user confirms; then the confirmed
+            values.
+        neverExpires:
+          type: boolean
+        readings:
+          allOf:
+          - $ref: '#/components/schemas/Readings'
+          nullable: true
+          readOnly: true
+          description: Null unless the status is review_needed.
+        rejectReason:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless the status is rejected.
+        replacesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The document that this one renews. It is archived when this
+            one is verified.
+        archivedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: If set, not counted and not flagged.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - archivedAt
+      - createdAt
+      - extracted
+      - fileKeys
+      - id
+      - mime
+      - neverExpires
+      - note
+      - readings
+      - rejectReason
+      - replacesId
+      - sizeBytes
+      - status
+      - title
+      - type
+      - userId
+    DocumentConfirmationRequest:
+      type: object
+      description: An omitted value is confirmed as empty; an omitted title is kept.
+      properties:
+        number:
+          type: string
+          default: ''
+          maxLength: 200
+        issueDate:
+          type: string
+          format: date
+          nullable: true
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null exactly when neverExpires.
+        authority:
+          type: string
+          default: ''
+          maxLength: 200
+        holderName:
+          type: string
+          default: ''
+          maxLength: 200
+        neverExpires:
+          type: boolean
+          default: false
+        title:
+          type: string
+          maxLength: 200
+    DocumentCreationRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        type:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          type: string
+          description: |-
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+          x-spec-enum-id: f580abe2852a0f1e
+        files:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: Up to 5 images (JPEG, PNG or HEIC) in page order, or 1 PDF;
+            15 MB each.
+        uploadId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A finished upload, in place of files.
+        title:
+          type: string
+          description: A renewal defaults to the old title.
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 10000
+        replacesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The document to renew, or a rejected one to upload again. A
+            rejected one is archived at once.
+      required:
+      - type
     EmailRequest:
       type: object
       description: |-
@@ -317,6 +1259,34 @@ components:
       required:
       - code
       - message
+    ExtractedValues:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        number:
+          type: string
+        issueDate:
+          type: string
+          format: date
+          nullable: true
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+        authority:
+          type: string
+        holderName:
+          type: string
+      required:
+      - authority
+      - expiryDate
+      - holderName
+      - issueDate
+      - number
     FieldError:
       type: object
       description: |-
@@ -332,6 +1302,217 @@ components:
       required:
       - code
       - message
+    Form:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once the office has deleted the template.
+        template:
+          allOf:
+          - $ref: '#/components/schemas/AssignedTemplate'
+          description: The template as it was when the form was assigned.
+        kind:
+          enum:
+          - form
+          - declaration
+          type: string
+          description: |-
+            * `form` - form
+            * `declaration` - declaration
+          x-spec-enum-id: f96a777ae59632aa
+        dueDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - assigned
+          - draft
+          - submitted
+          - accepted
+          - returned
+          type: string
+          description: |-
+            * `assigned` - assigned
+            * `draft` - draft
+            * `submitted` - submitted
+            * `accepted` - accepted
+            * `returned` - returned
+          x-spec-enum-id: 1bcfd16488e3b3ff
+        revision:
+          type: integer
+          description: Raised by a submission and by a return, but not by a draft.
+        answers:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+          description: By field key; an unanswered field is absent. A signature is
+            an opaque marker that changes with the image, which /forms/{id}/signatures/{key}
+            serves.
+        signerName:
+          type: string
+          nullable: true
+          readOnly: true
+        attested:
+          type: boolean
+          description: Reset when the form is returned.
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Of the last submission, by the phone's clock.
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Of the last submission.
+        staffComment:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Why staff returned the form. It stays through drafts, until
+            the next submission.
+      required:
+      - answers
+      - attested
+      - dueDate
+      - id
+      - kind
+      - revision
+      - signedAt
+      - signerName
+      - staffComment
+      - status
+      - submittedAt
+      - template
+      - templateId
+      - userId
+    FormDraftRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        answers:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+            nullable: true
+          description: Replaces all answers. A bool field takes a boolean, a date
+            YYYY-MM-DD, and a signature a PNG data URL of at most 200 KB, or the served
+            marker to keep the stored image. Null or blank means unanswered. Errors
+            are keyed answers.KEY, with code required, invalid, invalid_choice, max_length,
+            unknown_field, invalid_signature or signature_too_large.
+        signerName:
+          type: string
+          nullable: true
+          default: ''
+          description: Required to submit a declaration.
+          maxLength: 200
+        attested:
+          type: boolean
+          default: false
+          description: Must be true to submit a declaration.
+        revision:
+          type: integer
+          description: The revision last seen. Any other than the form's gives 409
+            stale_revision.
+      required:
+      - answers
+    FormSubmitRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        answers:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+            nullable: true
+          description: Replaces all answers. A bool field takes a boolean, a date
+            YYYY-MM-DD, and a signature a PNG data URL of at most 200 KB, or the served
+            marker to keep the stored image. Null or blank means unanswered. Errors
+            are keyed answers.KEY, with code required, invalid, invalid_choice, max_length,
+            unknown_field, invalid_signature or signature_too_large.
+        signerName:
+          type: string
+          nullable: true
+          default: ''
+          description: Required to submit a declaration.
+          maxLength: 200
+        attested:
+          type: boolean
+          default: false
+          description: Must be true to submit a declaration.
+        revision:
+          type: integer
+          description: The revision last seen. Any other than the form's gives 409
+            stale_revision.
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the user tapped Submit, by the phone's clock.
+      required:
+      - answers
+    NextOfKin:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        relation:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
+    NextOfKinRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        relation:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
     Notice:
       type: object
       description: |-
@@ -387,6 +1568,251 @@ components:
       - next
       - results
       - unreadCount
+    PatchedProfileEditsRequest:
+      type: object
+      description: An absent field is unchanged. A field sent with the profile's current
+        value withdraws its pending change.
+      properties:
+        phone:
+          type: string
+          description: 5 to 18 digits, with an optional +, spaces, hyphens, dots and
+            parentheses; else invalid_phone.
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 10000
+        nextOfKin:
+          allOf:
+          - $ref: '#/components/schemas/NextOfKinRequest'
+          description: Partial in a request; complete in a response.
+        correctionNote:
+          type: string
+          description: Anything else that is wrong. Replaces the pending note; an
+            empty string withdraws it.
+          maxLength: 10000
+    Profile:
+      type: object
+      description: The accepted values, with the edits that await review. Text that
+        the office has not supplied is empty.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        fullName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+        rank:
+          type: string
+        phone:
+          type: string
+        address:
+          type: string
+        nextOfKin:
+          $ref: '#/components/schemas/NextOfKin'
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+          description: Set by the user. It can be in the past.
+        pendingChanges:
+          allOf:
+          - $ref: '#/components/schemas/ProfileEdits'
+          nullable: true
+          description: Only the fields that await review.
+        pendingChangeId:
+          type: string
+          format: uuid
+          nullable: true
+        revision:
+          type: integer
+          nullable: true
+          description: Of the pending change; each edit raises it.
+        rejection:
+          allOf:
+          - $ref: '#/components/schemas/ProfileRejection'
+          nullable: true
+          description: The last rejection, until the next edit.
+      required:
+      - address
+      - availableFrom
+      - birthDate
+      - email
+      - fullName
+      - nationality
+      - nextOfKin
+      - pendingChangeId
+      - pendingChanges
+      - phone
+      - rank
+      - rejection
+      - revision
+      - userId
+    ProfileEdits:
+      type: object
+      description: An absent field is unchanged. A field sent with the profile's current
+        value withdraws its pending change.
+      properties:
+        phone:
+          type: string
+          description: 5 to 18 digits, with an optional +, spaces, hyphens, dots and
+            parentheses; else invalid_phone.
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 10000
+        nextOfKin:
+          allOf:
+          - $ref: '#/components/schemas/NextOfKin'
+          description: Partial in a request; complete in a response.
+        correctionNote:
+          type: string
+          description: Anything else that is wrong. Replaces the pending note; an
+            empty string withdraws it.
+          maxLength: 10000
+    ProfileRejection:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        reason:
+          type: string
+        changes:
+          allOf:
+          - $ref: '#/components/schemas/ProfileEdits'
+          description: The rejected values.
+        rejectedAt:
+          type: string
+          format: date-time
+      required:
+      - changes
+      - reason
+      - rejectedAt
+    Reading:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        confidence:
+          type: number
+          format: double
+          description: From 0 to 1.
+        isUncertain:
+          type: boolean
+          description: The user should be asked to check the value.
+        region:
+          $ref: '#/components/schemas/Region'
+      required:
+      - confidence
+      - isUncertain
+      - region
+    Readings:
+      type: object
+      description: A field that was not read is absent.
+      properties:
+        number:
+          $ref: '#/components/schemas/Reading'
+        issueDate:
+          $ref: '#/components/schemas/Reading'
+        expiryDate:
+          $ref: '#/components/schemas/Reading'
+        authority:
+          $ref: '#/components/schemas/Reading'
+        holderName:
+          $ref: '#/components/schemas/Reading'
+    Region:
+      type: object
+      description: A rectangle in fractions of the displayed page, from its top left
+        corner.
+      properties:
+        pageIndex:
+          type: integer
+          description: The index of the image, or of the page in the PDF, from 0.
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        width:
+          type: number
+          format: double
+        height:
+          type: number
+          format: double
+      required:
+      - height
+      - pageIndex
+      - width
+      - x
+      - y
+    RequiredIf:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        key:
+          type: string
+          description: Another field of the template.
+        equals:
+          oneOf:
+          - type: string
+          - type: boolean
+          description: A boolean for a bool field; otherwise a string.
+      required:
+      - equals
+      - key
+    SeaService:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+        vesselType:
+          type: string
+        rank:
+          type: string
+        signOn:
+          type: string
+          format: date
+        signOff:
+          type: string
+          format: date
+          nullable: true
+          description: Null while the contract is open.
+      required:
+      - id
+      - rank
+      - signOff
+      - signOn
+      - userId
+      - vesselName
+      - vesselType
     SignInResult:
       type: object
       description: |-
@@ -402,6 +1828,57 @@ components:
       required:
       - token
       - user
+    TemplateField:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        key:
+          type: string
+          maxLength: 200
+          pattern: ^[-a-zA-Z0-9_]+$
+        type:
+          enum:
+          - text
+          - date
+          - bool
+          - choice
+          - signature
+          type: string
+          description: |-
+            * `text` - text
+            * `date` - date
+            * `bool` - bool
+            * `choice` - choice
+            * `signature` - signature
+          x-spec-enum-id: 1939d9c6436c2189
+        label:
+          type: string
+          default: ''
+          description: Defaults to the key.
+          maxLength: 10000
+        required:
+          type: boolean
+          default: false
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 1000
+          description: Empty unless type is choice.
+          maxItems: 300
+        requiredIf:
+          allOf:
+          - $ref: '#/components/schemas/RequiredIf'
+          nullable: true
+          description: Makes the field required while another answer has this value.
+            Otherwise it is shown, and optional.
+      required:
+      - key
+      - type
     Token:
       type: object
       description: |-
@@ -414,6 +1891,19 @@ components:
           type: string
       required:
       - token
+    Upload:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     User:
       type: object
       description: |-
@@ -481,6 +1971,47 @@ components:
       - featureFlags
       - id
       - role
+    Vacancy:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        rank:
+          type: string
+        vesselType:
+          type: string
+        joinWindow:
+          type: string
+          description: Free text, such as March 2027.
+        requirements:
+          type: string
+          description: Plain text, with line breaks.
+        closesAt:
+          type: string
+          format: date
+          description: The vacancy is open before this date, and closed on it.
+        applied:
+          type: boolean
+          readOnly: true
+        appliedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - applied
+      - appliedAt
+      - closesAt
+      - id
+      - joinWindow
+      - rank
+      - requirements
+      - vesselType
   securitySchemes:
     crewToken:
       type: http
