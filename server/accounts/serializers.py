@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -22,10 +23,10 @@ class UserSerializer(CamelCaseSerializer):
 
 
 class CodeField(serializers.CharField):
-    """Six digits. Spaces and hyphens, which come with a pasted code, are ignored."""
+    """Six digits, full-width ones too. Spaces and hyphens, which come with a pasted code, are ignored."""
 
     def to_internal_value(self, data: Any) -> str:
-        code = re.sub(r"[\s-]", "", super().to_internal_value(data))
+        code = re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", super().to_internal_value(data)))
         if not re.fullmatch(r"[0-9]{6}", code):
             raise serializers.ValidationError("Expected 6 digits.", code="invalid")
         return code

@@ -7,9 +7,13 @@ from accounts.sessions import end_sessions
 @transaction.atomic
 def save_user(*, user: User) -> None:
     """Save a staff edit. A suspension, a withdrawn invitation or a change of e-mail ends the user's sessions."""
-    stored_email = User.objects.select_for_update().filter(pk=user.pk).values_list("email", flat=True).first()
+    stored_user = User.objects.select_for_update().filter(pk=user.pk).first()
+    if stored_user:
+        # Sign-in may have changed these since user was loaded.
+        user.failed_attempt_count = stored_user.failed_attempt_count
+        user.lockout_expires_at = stored_user.lockout_expires_at
     user.save()
     if not user.can_sign_in:
         end_sessions(user=user, reason=Session.EndReason.ACCOUNT_SUSPENDED)
-    elif stored_email not in (None, user.email):
+    elif stored_user and stored_user.email != user.email:
         end_sessions(user=user, reason=Session.EndReason.EMAIL_CHANGED)

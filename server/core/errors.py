@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator
 from typing import Any
 
-from django.core.exceptions import ObjectDoesNotExist
+from django.core.exceptions import NON_FIELD_ERRORS, ObjectDoesNotExist
 from django.core.exceptions import ValidationError as DjangoValidationError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions, status
@@ -78,18 +78,19 @@ def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
     return body
 
 
+def convert_field_name(name: str) -> str:
+    """Models and services name fields in snake_case; a dotted path, such as answers.KEY, is sent unchanged."""
+    if name in (NON_FIELD_ERRORS, "non_field_errors"):
+        return "non_field_errors"
+    return name if "." in name else convert_to_camel_case(name)
+
+
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, Http404 | ObjectDoesNotExist):
         error = exceptions.NotFound()
     elif isinstance(error, DjangoValidationError):
-        # Models and services name fields in snake_case; a dotted path, such as answers.KEY, is sent unchanged.
         detail = as_serializer_error(error)
-        error = exceptions.ValidationError(
-            {
-                name if "." in name or name == "non_field_errors" else convert_to_camel_case(name): value
-                for name, value in detail.items()
-            }
-        )
+        error = exceptions.ValidationError({convert_field_name(name): value for name, value in detail.items()})
     if not isinstance(error, exceptions.APIException):
         return None
     response = exception_handler(error, context)

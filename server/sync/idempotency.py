@@ -9,6 +9,7 @@ from django.db import transaction
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.status import is_success
 
 from accounts.access import CrewView
 from core.errors import ApiError, ConflictError
@@ -48,7 +49,7 @@ def find_recorded_response(view: CrewView) -> Response | None:
 
 @transaction.atomic
 def run_write_once(view: CrewView, write: Callable[[], Response]) -> Response:
-    """Run write in one transaction with the record of its key. write raises to refuse, which records nothing."""
+    """Run write in one transaction with the record of its key. A refusal rolls back both."""
     key = parse_key(view.request)
     if key is None:
         return write()
@@ -59,6 +60,9 @@ def run_write_once(view: CrewView, write: Callable[[], Response]) -> Response:
     if not is_new:
         return replay_response(record, view.request)
     response = write()
+    if not is_success(response.status_code):
+        transaction.set_rollback(True)
+        return response
     record.status_code = response.status_code
     record.body = response.data
     record.save(update_fields=["status_code", "body"])

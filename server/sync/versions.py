@@ -53,6 +53,8 @@ def get_resource_versions(user: User) -> dict[str, str]:
     for resource, token, scheduled_at in rows:
         if scheduled_at is None or scheduled_at <= now:
             tokens[resource] ^= token
+    # Approval changes which notices the user sees without changing any notice.
+    tokens[Resource.NOTICES] ^= user.is_approved_seafarer
     return {resource: f"{tokens[resource]:x}" for resource in Resource.values}
 
 

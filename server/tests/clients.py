@@ -29,3 +29,8 @@ def run_concurrently(operation, count):
 
     with ThreadPoolExecutor(count) as executor:
         return list(executor.map(run_operation, range(count)))
+
+
+def get_error(response):
+    """Return the status code and the error code of a refusal."""
+    return response.status_code, response.json()["code"]
