@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date, datetime, time
 from functools import cache
 from typing import Any
@@ -6,14 +7,20 @@ from zoneinfo import ZoneInfo, available_timezones
 from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models import F, Q
+from django.db.models.deletion import Collector
 from django.utils import timezone
 
 from accounts.models import User
+from assignments.renewals import find_renewals
 from core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from core.models import BaseModel, CompanyRecord
+from documents.models import Document
 from sync.versions import Resource, register_resource
 
 MAX_CODE_LENGTH = 40
+
+# Crew hold many visas and endorsements, and any one of them is not the right one.
+FOLLOWABLE_DOCUMENT_TYPES = ["passport", "seaman_book", "coc", "medical", "stcw_basic"]
 
 # available_timezones walks the time zone database on disk.
 get_time_zone_names = cache(available_timezones)
@@ -108,6 +115,51 @@ class OrderedAssignmentItem(BaseModel):
     class Meta:
         abstract = True
         ordering = ["position", "created_at"]
+
+
+def follow_renewal(collector: Collector, field: Any, items: Iterable["ReadinessItem"], using: str) -> None:
+    """An on_delete handler: the item follows the deleted document's renewal, or else becomes an unmet staff item."""
+    deleted_documents = collector.data[Document]
+    for item in items:
+        document = Document.objects.get(readiness_items=item)
+        renewals = find_renewals(document, list(document.user.documents.order_by("-created_at")))
+        successor = next((renewal for renewal in renewals if renewal not in deleted_documents), None)
+        collector.add_field_update(field, successor.pk if successor else None, [item])
+        collector.add_field_update(ReadinessItem._meta.get_field("met"), False, [item])
+
+
+class ReadinessItem(OrderedAssignmentItem):
+    """Follows a document and its renewals, or a document type; with neither, staff set met."""
+
+    assignment = models.ForeignKey(Assignment, on_delete=models.CASCADE, related_name="readiness_items")
+    label = models.CharField(max_length=MAX_NAME_LENGTH)
+    met = models.BooleanField(default=False, help_text="Ignored when the item follows a document or a type.")
+    reason = models.TextField(max_length=MAX_TEXT_LENGTH, blank=True, help_text="Shown while the item is not met.")
+    document = models.ForeignKey(
+        Document, on_delete=follow_renewal, null=True, blank=True, related_name="readiness_items"
+    )
+    document_type = models.CharField(
+        max_length=20, blank=True, choices=[(value, Document.Type(value).label) for value in FOLLOWABLE_DOCUMENT_TYPES]
+    )
+
+    class Meta(OrderedAssignmentItem.Meta):
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(document_type="") | Q(document=None, document_type__in=FOLLOWABLE_DOCUMENT_TYPES),
+                name="readiness_item_follows_one_source",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.label
+
+    def clean(self) -> None:
+        if self.document_id and self.document_type:
+            raise build_field_error("document_type", "Give a document or a type, not both.", code="conflicting_source")
+        # The assignment may be unsaved or absent here, and an unknown document has its own field error.
+        user_id = getattr(getattr(self, "assignment", None), "user_id", None)
+        if user_id and Document.objects.filter(id__in=[self.document_id]).exclude(user_id=user_id).exists():
+            raise build_field_error("document", "The document belongs to another user.", code="wrong_owner")
 
 
 class JoiningStep(OrderedAssignmentItem):
@@ -224,6 +276,6 @@ class HealthRecord(CompanyRecord):
 
 
 register_resource(Assignment, [Resource.ASSIGNMENTS])
-for item_model in (JoiningStep, AssignmentUpdate, TravelLeg):
+for item_model in (ReadinessItem, JoiningStep, AssignmentUpdate, TravelLeg):
     register_resource(item_model, [Resource.ASSIGNMENTS], get_user_id=lambda item: item.assignment.user_id)
 register_resource(HealthRecord, [Resource.HEALTH_RECORDS])

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assignments import views
+
+urlpatterns = [
+    path("assignments", views.AssignmentListView.as_view()),
+    path("health-records", views.HealthRecordListView.as_view()),
+]

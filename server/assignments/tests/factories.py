@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
-from assignments.models import Assignment, AssignmentUpdate, HealthRecord, JoiningStep, TravelLeg
+from assignments.models import Assignment, AssignmentUpdate, HealthRecord, JoiningStep, ReadinessItem, TravelLeg
 
 
 class AssignmentFactory(factory.django.DjangoModelFactory):
@@ -17,6 +17,14 @@ class AssignmentFactory(factory.django.DjangoModelFactory):
     port = "Singapore"
     planned_join = factory.LazyFunction(lambda: timezone.localdate() + timedelta(days=30))
     status = Assignment.Status.CONFIRMED
+
+
+class ReadinessItemFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = ReadinessItem
+
+    assignment = factory.SubFactory(AssignmentFactory)
+    label = "Passport"
 
 
 class JoiningStepFactory(factory.django.DjangoModelFactory):
