@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import timedelta
 from typing import Any
 
@@ -12,6 +13,7 @@ from django.utils import timezone
 from accounts.models import Session, SignInCode
 from accounts.sign_in import MAIL_LIMIT_WINDOW
 from operations.health import store_heartbeat
+from operations.storage import lock_backups, remove_retained_files
 from sync.models import IdempotencyRecord
 
 IDEMPOTENCY_RETENTION = timedelta(days=400)
@@ -41,6 +43,9 @@ def delete_expired_records() -> None:
     delete_in_batches(AdminSession.objects.filter(expire_date__lt=now))
     delete_in_batches(AccessAttempt.objects.filter(attempt_time__lt=now - settings.AXES_COOLOFF_TIME))
     delete_in_batches(AccessLog.objects.filter(attempt_time__lt=now - ACCESS_LOG_RETENTION))
+    # A killed backup leaves retained files behind. A running one holds the lock.
+    with suppress(BlockingIOError), lock_backups():
+        remove_retained_files()
 
 
 def delete_in_batches(records: QuerySet) -> None:
