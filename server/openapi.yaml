@@ -5,6 +5,29 @@ info:
   description: The API of the phone app (/api/v1) and of the crewing office's system
     (/integration/v1).
 paths:
+  /api/v1/assignments:
+    get:
+      operationId: assignments_list
+      description: The user's assignments of every status, by planned joining date.
+      tags:
+      - assignments
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/auth/code:
     post:
       operationId: auth_code_create
@@ -486,6 +509,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/health-records:
+    get:
+      operationId: health_records_list
+      description: Medical exams, vaccinations and fitness results, newest first.
+      tags:
+      - health-records
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HealthRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/me:
     get:
       operationId: me_retrieve
@@ -872,6 +918,116 @@ components:
       required:
       - fields
       - title
+    Assignment:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+        vesselType:
+          type: string
+          description: May be empty.
+        rank:
+          type: string
+        port:
+          type: string
+        plannedJoin:
+          type: string
+          format: date
+        plannedSignOff:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - proposed
+          - confirmed
+          - joining
+          - onboard
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `proposed` - proposed
+            * `confirmed` - confirmed
+            * `joining` - joining
+            * `onboard` - onboard
+            * `completed` - completed
+            * `cancelled` - cancelled
+          x-spec-enum-id: 5b3cac6b5ad3fa86
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set while the status is completed.
+        readinessItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReadinessItem'
+        joiningSteps:
+          type: array
+          items:
+            $ref: '#/components/schemas/JoiningStep'
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentUpdate'
+          description: Newest first.
+        travelLegs:
+          type: array
+          items:
+            $ref: '#/components/schemas/TravelLeg'
+        hotel:
+          allOf:
+          - $ref: '#/components/schemas/Hotel'
+          nullable: true
+        portAgent:
+          allOf:
+          - $ref: '#/components/schemas/PortAgent'
+          nullable: true
+      required:
+      - completedAt
+      - hotel
+      - id
+      - joiningSteps
+      - plannedJoin
+      - plannedSignOff
+      - port
+      - portAgent
+      - rank
+      - readinessItems
+      - status
+      - travelLegs
+      - updates
+      - vesselName
+      - vesselType
+    AssignmentUpdate:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        postedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - postedAt
+      - text
     AvailabilityRequest:
       type: object
       description: |-
@@ -1479,6 +1635,119 @@ components:
           description: When the user tapped Submit, by the phone's clock.
       required:
       - answers
+    HealthRecord:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - medical_exam
+          - vaccination
+          - fitness
+          type: string
+          description: |-
+            * `medical_exam` - medical_exam
+            * `vaccination` - vaccination
+            * `fitness` - fitness
+          x-spec-enum-id: 316b1c41d7ebbebd
+        title:
+          type: string
+          description: Such as the vaccine's name. May be empty.
+        date:
+          type: string
+          format: date
+        result:
+          type: string
+          description: Free text. May be empty.
+        isFit:
+          type: boolean
+          nullable: true
+          description: Null when the office gave no such outcome.
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: The last valid day. Null if it does not expire.
+      required:
+      - date
+      - id
+      - isFit
+      - kind
+      - result
+      - title
+      - validUntil
+    Hotel:
+      type: object
+      description: Presents columns of the parent's row as an object, which is null
+        while its name is empty.
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+        address:
+          type: string
+        bookingReference:
+          type: string
+        checkIn:
+          type: string
+          format: date
+          nullable: true
+        checkOut:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - address
+      - bookingReference
+      - checkIn
+      - checkOut
+      - name
+      - phone
+    JoiningStep:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        state:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - blocked
+          type: string
+          description: |-
+            * `pending` - pending
+            * `in_progress` - in_progress
+            * `done` - done
+            * `blocked` - blocked
+          x-spec-enum-id: 07ea5506479ecebc
+        note:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - note
+      - state
+      - updatedAt
     NextOfKin:
       type: object
       description: |-
@@ -1590,6 +1859,29 @@ components:
           description: Anything else that is wrong. Replaces the pending note; an
             empty string withdraws it.
           maxLength: 10000
+    PortAgent:
+      type: object
+      description: Presents columns of the parent's row as an object, which is null
+        while its name is empty.
+      properties:
+        name:
+          type: string
+          description: The agency.
+        contactName:
+          type: string
+          description: The person to ask for.
+        phone:
+          type: string
+        email:
+          type: string
+        address:
+          type: string
+      required:
+      - address
+      - contactName
+      - email
+      - name
+      - phone
     Profile:
       type: object
       description: The accepted values, with the edits that await review. Text that
@@ -1697,6 +1989,90 @@ components:
       - changes
       - reason
       - rejectedAt
+    ReadinessItem:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        met:
+          type: boolean
+          description: As of the company's date. It no longer holds after metUntil.
+        metUntil:
+          type: string
+          format: date
+          nullable: true
+          description: The expiry date of the verified document, also if past. Null
+            if there is none.
+        reason:
+          type: string
+          nullable: true
+          description: Staff's own words. Null when the item is met.
+        reasonCode:
+          enum:
+          - missing
+          - expired
+          - rejected
+          - needs_confirmation
+          - awaiting_verification
+          - null
+          type: string
+          x-spec-enum-id: f3e459387174d02e
+          nullable: true
+          description: |-
+            Why the item is not met. Null when it is met, or when staff decide it and gave a reason.
+
+            * `missing` - missing
+            * `expired` - expired
+            * `rejected` - rejected
+            * `needs_confirmation` - needs_confirmation
+            * `awaiting_verification` - awaiting_verification
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The document that decides the item now.
+        documentType:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          - null
+          type: string
+          x-spec-enum-id: f580abe2852a0f1e
+          nullable: true
+          description: |-
+            The type to upload. Null when staff decide the item.
+
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+      required:
+      - documentId
+      - documentType
+      - id
+      - label
+      - met
+      - metUntil
+      - reason
+      - reasonCode
     Reading:
       type: object
       description: |-
@@ -1891,6 +2267,84 @@ components:
           type: string
       required:
       - token
+    TravelLeg:
+      type: object
+      description: Dates and times are wall time at each end, to be shown without
+        conversion.
+      properties:
+        id:
+          type: string
+          format: uuid
+        mode:
+          enum:
+          - flight
+          - train
+          - bus
+          - car
+          - boat
+          type: string
+          description: |-
+            * `flight` - flight
+            * `train` - train
+            * `bus` - bus
+            * `car` - car
+            * `boat` - boat
+          x-spec-enum-id: 5105b53e1142d122
+        carrier:
+          type: string
+        number:
+          type: string
+          description: The flight or service number.
+        bookingReference:
+          type: string
+        fromName:
+          type: string
+        fromCode:
+          type: string
+          description: Such as CGK. May be empty.
+        toName:
+          type: string
+        toCode:
+          type: string
+          description: Such as SIN. May be empty.
+        departureDate:
+          type: string
+          format: date
+        departureTime:
+          type: string
+          readOnly: true
+          description: HH:MM.
+        departureTimeZone:
+          type: string
+          description: An IANA name.
+        arrivalDate:
+          type: string
+          format: date
+          nullable: true
+        arrivalTime:
+          type: string
+          nullable: true
+          readOnly: true
+          description: HH:MM. Null when the arrival is unknown.
+        arrivalTimeZone:
+          type: string
+          description: An IANA name. Empty when the arrival is unknown.
+      required:
+      - arrivalDate
+      - arrivalTime
+      - arrivalTimeZone
+      - bookingReference
+      - carrier
+      - departureDate
+      - departureTime
+      - departureTimeZone
+      - fromCode
+      - fromName
+      - id
+      - mode
+      - number
+      - toCode
+      - toName
     Upload:
       type: object
       description: |-
