@@ -30,9 +30,10 @@ def strip_separators(phone: str) -> str:
 
 def resolve_phone(*, phone: str, current_phone: str, field_path: str) -> str:
     """Return current_phone, which staff may have stored in any format, if phone is the same number; else phone."""
-    if strip_separators(phone) == strip_separators(current_phone):
+    number = strip_separators(phone)
+    if phone == current_phone or (number and number == strip_separators(current_phone)):
         return current_phone
-    if phone and not PHONE_PATTERN.fullmatch(strip_separators(phone)):
+    if phone and not PHONE_PATTERN.fullmatch(number):
         message = "Expected 5 to 18 digits, with an optional leading +, spaces, hyphens, dots and parentheses."
         raise ValidationError({field_path: ValidationError(message, code="invalid_phone")})
     return phone

@@ -67,7 +67,9 @@ class FormAssignment(CompanyRecord):
     def save(self, *args: Any, **kwargs: Any) -> None:
         if not kwargs.get("update_fields") and self.template:
             stored_form = FormAssignment.objects.filter(pk=self.pk).first()
-            if stored_form is None or stored_form.template_id != self.template_id:
+            if stored_form is None or (
+                stored_form.status == self.Status.ASSIGNED and stored_form.template_id != self.template_id
+            ):
                 self.title = self.template.title
                 self.fields = clean_template_fields(self.template.fields)
                 self.revision = stored_form.revision + 1 if stored_form else self.revision
@@ -80,7 +82,7 @@ class FormAssignment(CompanyRecord):
         errors = {
             name: ValidationError(f"{name} cannot change once status={stored_form.status}.", code="form_started")
             for name in ("user", "template", "kind")
-            if self.serializable_value(name) != stored_form.serializable_value(name)
+            if stored_form.serializable_value(name) not in (None, self.serializable_value(name))
         }
         if errors:
             raise ValidationError(errors)

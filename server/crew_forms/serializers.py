@@ -78,6 +78,9 @@ class FormDraftSerializer(CamelCaseSerializer):
         if len(attrs["answers"]) > MAX_FIELD_COUNT:
             message = f"answer_count={len(attrs['answers'])} exceeds {MAX_FIELD_COUNT}."
             raise serializers.ValidationError({"answers": message}, code="too_many_fields")
+        # An error names its key, and a key with a lone surrogate cannot be encoded in the response.
+        if not all(key.isprintable() for key in attrs["answers"]):
+            raise serializers.ValidationError({"answers": "A key has an unprintable character."}, code="invalid")
         return attrs | {"signer_name": attrs["signer_name"] or ""}
 
 

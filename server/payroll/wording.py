@@ -1,0 +1,38 @@
+"""The text of the payslip PDF and its mail, by language. The Indonesian is a model-made translation."""
+
+WORDING = {
+    "en": {
+        "title": "Payslip",
+        "seafarer": "Seafarer",
+        "rank": "Rank",
+        "vessel": "Vessel",
+        "currency": "Currency",
+        "exchange_rate": "Exchange rate",
+        "issued": "Issued",
+        "earnings": "Earnings",
+        "deductions": "Deductions",
+        "total_earnings": "Total earnings",
+        "total_deductions": "Total deductions",
+        "net": "Net pay",
+        "page": "Page",
+        "contact": "If anything here looks wrong, contact your crewing office.",
+        "mail_body": "Your payslip for {period} is attached, as you asked in Seabag.",
+    },
+    "id": {
+        "title": "Slip gaji",
+        "seafarer": "Pelaut",
+        "rank": "Jabatan",
+        "vessel": "Kapal",
+        "currency": "Mata uang",
+        "exchange_rate": "Kurs",
+        "issued": "Diterbitkan",
+        "earnings": "Pendapatan",
+        "deductions": "Potongan",
+        "total_earnings": "Total pendapatan",
+        "total_deductions": "Total potongan",
+        "net": "Gaji bersih",
+        "page": "Halaman",
+        "contact": "Jika ada yang tidak sesuai, hubungi kantor pengawakan Anda.",
+        "mail_body": "Slip gaji Anda untuk {period} terlampir, sesuai permintaan Anda di Seabag.",
+    },
+}
