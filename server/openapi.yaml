@@ -371,6 +371,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/finance:
+    get:
+      operationId: finance_list
+      description: 'Allotments and advances: those without paidOn first, then the
+        latest paid.'
+      tags:
+      - finance
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FinanceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/forms:
     get:
       operationId: forms_list
@@ -607,6 +631,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Notice'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/payslips:
+    get:
+      operationId: payslips_list
+      description: Published payslips with their lines, the latest period first.
+      tags:
+      - payslips
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Payslip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/payslips/{id}:
+    get:
+      operationId: payslips_retrieve
+      description: One published payslip.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payslips
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payslip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/payslips/{id}/email:
+    post:
+      operationId: payslips_email_create
+      description: |-
+        Mail the payslip as a PDF to the user's own address.
+
+        Gives 429 throttled past 24 mails a day or for a repeat within a minute, and 503 mail_unavailable.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A retry with the same key replays the first 2xx response.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payslips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayslipMailRequest'
+      security:
+      - crewToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayslipMailResult'
           description: ''
         default:
           description: Error
@@ -1458,6 +1575,76 @@ components:
       required:
       - code
       - message
+    FinanceItem:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - allotment
+          - advance
+          type: string
+          description: |-
+            * `allotment` - allotment
+            * `advance` - advance
+          x-spec-enum-id: ebaa14f414f129ec
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+          description: ISO 4217.
+        status:
+          type: string
+          description: Free text from the company's system, such as paid.
+        beneficiary:
+          type: string
+          nullable: true
+        exchangeRate:
+          type: string
+          format: decimal
+          nullable: true
+          description: Units of receivedCurrency for one unit of currency.
+        fee:
+          type: string
+          format: decimal
+          nullable: true
+          description: In currency.
+        receivedAmount:
+          type: string
+          format: decimal
+          nullable: true
+          description: What reached the beneficiary.
+        receivedCurrency:
+          type: string
+          nullable: true
+        paidOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - beneficiary
+      - currency
+      - exchangeRate
+      - fee
+      - id
+      - kind
+      - paidOn
+      - receivedAmount
+      - receivedCurrency
+      - status
+      - userId
     Form:
       type: object
       description: |-
@@ -1859,6 +2046,115 @@ components:
           description: Anything else that is wrong. Replaces the pending note; an
             empty string withdraws it.
           maxLength: 10000
+    Payslip:
+      type: object
+      description: Amounts are exact decimal strings with 2 or 3 decimal places.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        period:
+          type: string
+          description: YYYY-MM. A month can have several payslips.
+        currency:
+          type: string
+          description: ISO 4217.
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayslipLine'
+        net:
+          type: string
+          format: decimal
+          description: Earnings minus deductions. It can be negative.
+        publishedAt:
+          type: string
+          format: date-time
+        vesselName:
+          type: string
+          nullable: true
+        exchangeRate:
+          type: string
+          format: decimal
+          nullable: true
+          description: Units of exchangeCurrency for one unit of currency.
+        exchangeCurrency:
+          type: string
+          nullable: true
+      required:
+      - currency
+      - exchangeCurrency
+      - exchangeRate
+      - id
+      - lines
+      - net
+      - period
+      - publishedAt
+      - userId
+      - vesselName
+    PayslipLine:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        label:
+          type: string
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          description: Positive for a deduction too; negative only for a reversal.
+        kind:
+          enum:
+          - earning
+          - deduction
+          type: string
+          description: |-
+            * `earning` - earning
+            * `deduction` - deduction
+          x-spec-enum-id: b59619507cac3464
+      required:
+      - amount
+      - kind
+      - label
+    PayslipMailRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        language:
+          enum:
+          - en
+          - id
+          type: string
+          description: |-
+            * `en` - en
+            * `id` - id
+          x-spec-enum-id: 1f0e4437f2cc1153
+          default: en
+    PayslipMailResult:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        email:
+          type: string
+          description: The user's own address, to which the PDF was sent.
+      required:
+      - email
     PortAgent:
       type: object
       description: Presents columns of the parent's row as an object, which is null
