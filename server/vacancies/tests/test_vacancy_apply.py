@@ -1,5 +1,4 @@
 from datetime import UTC, date, datetime
-from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -71,13 +70,17 @@ def test_unknown_vacancy_returns_404(seafarer_client):
 
 
 def test_application_is_announced_to_the_office(seafarer_client):
-    receiver = Mock(spec=lambda **kwargs: None)
-    submission_received.connect(receiver)
+    event_types = []
+
+    def record_event(event_type, **kwargs):
+        event_types.append(event_type)
+
+    submission_received.connect(record_event)
 
     post_application(seafarer_client, VacancyFactory())
-    submission_received.disconnect(receiver)
+    submission_received.disconnect(record_event)
 
-    assert [call.kwargs["event_type"] for call in receiver.call_args_list] == ["vacancy.applied"]
+    assert event_types == ["vacancy.applied"]
 
 
 @pytest.mark.django_db(transaction=True)
