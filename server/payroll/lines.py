@@ -30,7 +30,9 @@ class PayslipLineSerializer(CamelCaseSerializer):
 
 def clean_lines(raw_lines: Any, currency: str) -> list[dict[str, str]]:
     """Return raw_lines with each amount as a decimal string, or raise a ValidationError for the field lines."""
-    serializer = serializers.ListSerializer(child=PayslipLineSerializer(), data=raw_lines, max_length=MAX_LINE_COUNT)
+    serializer: serializers.ListSerializer = serializers.ListSerializer(
+        child=PayslipLineSerializer(), data=raw_lines, max_length=MAX_LINE_COUNT
+    )
     if not serializer.is_valid():
         path, detail = next(iterate_field_errors(serializer.errors, ("lines",)))
         raise ValidationError({"lines": ValidationError(f"{path}: {detail}", code=detail.code)})
