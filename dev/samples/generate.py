@@ -12,8 +12,8 @@ from reportlab.lib.units import mm
 OUTPUT_DIRECTORY = Path(__file__).parent
 PASSPORT_SIZE = (125 * mm, 88 * mm)
 PASSPORT_COLORS = {"accent_color": "#14594A", "paper_color": "#EEF5EF", "pattern_color": "#D3E6D9"}
-BIRTH_DATE = "1994-08-17"
-BIRTH_CITY = "SURABAYA"
+BIRTH_DATE = "1994-05-04"
+BIRTH_CITY = "SEMARANG"
 MRZ_LINE_LENGTH = 44
 
 Values = dict[str, str]

@@ -8,6 +8,7 @@ from celery.signals import worker_process_init
 from django.conf import settings
 from django.core.files.storage import default_storage
 from django.utils import timezone
+from kombu import Producer
 from kombu.exceptions import OperationalError
 from redis import RedisError
 
@@ -64,7 +65,7 @@ def enqueue_extraction(document_id: UUID) -> None:
     }
     try:
         with current_app.connection_for_write(settings.CELERY_BROKER_URL, transport_options=options) as connection:
-            extract_document.apply_async((str(document_id),), connection=connection, retry=False)
+            extract_document.apply_async((str(document_id),), producer=Producer(connection), retry=False)
     except (OperationalError, RedisError, OSError) as error:
         logger.warning("Extraction of document_id=%s was not enqueued: %s", document_id, type(error).__name__)
 

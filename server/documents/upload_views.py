@@ -52,7 +52,7 @@ class TusView(DocumentsView):
         if request.method != "OPTIONS" and request.headers.get("Tus-Resumable", TUS_VERSION) != TUS_VERSION:
             raise UnsupportedTusVersionError(f"Tus-Resumable must be {TUS_VERSION}.")
 
-    def options(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+    def options(self, request: Request, *args: Any, **kwargs: Any) -> Response:  # type: ignore[override]
         headers = {"Tus-Extension": "creation,expiration,termination", "Tus-Max-Size": str(MAX_FILE_BYTES)}
         return Response(status=status.HTTP_204_NO_CONTENT, headers=headers)
 
