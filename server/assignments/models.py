@@ -154,11 +154,13 @@ class ReadinessItem(OrderedAssignmentItem):
         return self.label
 
     def clean(self) -> None:
-        if self.document_id and self.document_type:
+        if not self.document_id:
+            return
+        if self.document_type:
             raise build_field_error("document_type", "Give a document or a type, not both.", code="conflicting_source")
         # The assignment may be unsaved or absent here, and an unknown document has its own field error.
         user_id = getattr(getattr(self, "assignment", None), "user_id", None)
-        if user_id and Document.objects.filter(id__in=[self.document_id]).exclude(user_id=user_id).exists():
+        if user_id and Document.objects.filter(pk=self.document_id).exclude(user_id=user_id).exists():
             raise build_field_error("document", "The document belongs to another user.", code="wrong_owner")
 
 

@@ -12,7 +12,7 @@ WALL_TIME_FORMAT = "%H:%M"
 
 class ReadinessItemSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
-    label = serializers.CharField()
+    label = serializers.CharField()  # type: ignore[assignment]
     met = serializers.BooleanField(help_text="As of the company's date. It no longer holds after metUntil.")
     met_until = serializers.DateField(
         allow_null=True, help_text="The expiry date of the verified document, also if past. Null if there is none."
