@@ -1016,6 +1016,1468 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /integration/v1/assignments/{externalId}:
+    get:
+      operationId: integration_assignments_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_assignments_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationAssignmentRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationAssignment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_assignments_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/company:
+    get:
+      operationId: integration_company_retrieve
+      description: Read the company's contacts.
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationCompany'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_company_update
+      description: Replace the company's contacts.
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationCompanyRequest'
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationCompany'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{externalId}:
+    get:
+      operationId: integration_documents_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_documents_update
+      description: Create (201) or replace (200) a verified document. Sending the
+        stored values again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationCompanyDocumentRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/IntegrationCompanyDocumentRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_documents_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/archive:
+    post:
+      operationId: integration_documents_archive_create
+      description: 'Apply the decision: archive. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/correct:
+    post:
+      operationId: integration_documents_correct_create
+      description: 'Apply the decision: correct. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationDocumentCorrectionRequest'
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/files/{index}:
+    get:
+      operationId: integration_documents_files_retrieve
+      description: One file of a document, counted from 0.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/reject:
+    post:
+      operationId: integration_documents_reject_create
+      description: 'Apply the decision: reject. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationReasonRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/revoke:
+    post:
+      operationId: integration_documents_revoke_create
+      description: 'Apply the decision: revoke. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationReasonRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/documents/{id}/verify:
+    post:
+      operationId: integration_documents_verify_create
+      description: 'Apply the decision: verify. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationDocument'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/events:
+    get:
+      operationId: integration_events_retrieve
+      description: What crew submitted, in order. A cursor that this database did
+        not issue gives 409 unknown_cursor.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: string
+          format: uuid
+          nullable: true
+        description: The cursor of the last processed event.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 100
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationEventPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/finance-items/{externalId}:
+    get:
+      operationId: integration_finance_items_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFinanceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_finance_items_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationFinanceItemRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFinanceItem'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFinanceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_finance_items_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/form-assignments/{externalId}:
+    get:
+      operationId: integration_form_assignments_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_form_assignments_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationFormAssignmentRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormAssignment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_form_assignments_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/form-templates/{externalId}:
+    get:
+      operationId: integration_form_templates_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormTemplate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_form_templates_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationFormTemplateRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormTemplate'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormTemplate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_form_templates_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/forms/{id}/accept:
+    post:
+      operationId: integration_forms_accept_create
+      description: 'Apply the decision: accept. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationRevisionRequest'
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/forms/{id}/return:
+    post:
+      operationId: integration_forms_return_create
+      description: 'Apply the decision: return. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationFormReturnRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationFormAssignment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/forms/{id}/signatures/{signatureId}:
+    get:
+      operationId: integration_forms_signatures_retrieve
+      description: A signature image. It stays readable after the form is returned
+        and signed again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: signatureId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/health-records/{externalId}:
+    get:
+      operationId: integration_health_records_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationHealthRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_health_records_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationHealthRecordRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationHealthRecord'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationHealthRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_health_records_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/notices/{externalId}:
+    get:
+      operationId: integration_notices_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationNotice'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_notices_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationNoticeRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationNotice'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationNotice'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_notices_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/payslips/{externalId}:
+    get:
+      operationId: integration_payslips_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationPayslip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_payslips_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationPayslipRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationPayslip'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationPayslip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_payslips_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/profile-changes/{id}/accept:
+    post:
+      operationId: integration_profile_changes_accept_create
+      description: 'Apply the decision: accept. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationRevisionRequest'
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationProfileChange'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/profile-changes/{id}/reject:
+    post:
+      operationId: integration_profile_changes_reject_create
+      description: 'Apply the decision: reject. A record in the wrong status gives
+        409 invalid_transition.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationProfileChangeRejectionRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationProfileChange'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/sea-service/{externalId}:
+    get:
+      operationId: integration_sea_service_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationSeaService'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_sea_service_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationSeaServiceRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationSeaService'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationSeaService'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_sea_service_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/users/{externalId}:
+    get:
+      operationId: integration_users_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationUser'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_users_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationUserRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationUser'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationUser'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_users_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/users/{externalId}/end-sessions:
+    post:
+      operationId: integration_users_end_sessions_create
+      description: Sign the user out on every phone. The user can sign in again.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /integration/v1/vacancies/{externalId}:
+    get:
+      operationId: integration_vacancies_retrieve
+      description: Read the record.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationVacancy'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: integration_vacancies_update
+      description: Create (201) or replace (200) the record. Sending the stored values
+        again changes nothing.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IntegrationVacancyRequest'
+        required: true
+      security:
+      - integrationKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationVacancy'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationVacancy'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: integration_vacancies_destroy
+      description: Delete the record with everything that belongs to it, including
+        what crew entered.
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+        required: true
+      tags:
+      - integration
+      security:
+      - integrationKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AssignedTemplate:
@@ -1032,6 +2494,24 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TemplateField'
+      required:
+      - fields
+      - title
+    AssignedTemplateRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        title:
+          type: string
+          minLength: 1
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateFieldRequest'
       required:
       - fields
       - title
@@ -1898,6 +3378,2000 @@ components:
       - checkOut
       - name
       - phone
+    IntegrationAssignment:
+      type: object
+      description: An assignment. Each list replaces the stored one.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        vesselName:
+          type: string
+          maxLength: 200
+        vesselType:
+          type: string
+          maxLength: 200
+        rank:
+          type: string
+          maxLength: 200
+        port:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - proposed
+          - confirmed
+          - joining
+          - onboard
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `proposed` - Proposed
+            * `confirmed` - Confirmed
+            * `joining` - Joining
+            * `onboard` - On board
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 5036175a37b3bef2
+          default: proposed
+        plannedJoin:
+          type: string
+          format: date
+        plannedSignOff:
+          type: string
+          format: date
+          nullable: true
+        hotel:
+          allOf:
+          - $ref: '#/components/schemas/IntegrationHotel'
+          nullable: true
+        portAgent:
+          allOf:
+          - $ref: '#/components/schemas/IntegrationPortAgent'
+          nullable: true
+        readinessItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationReadinessItem'
+        joiningSteps:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationJoiningStep'
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationAssignmentUpdate'
+        travelLegs:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationTravelLeg'
+      required:
+      - externalId
+      - id
+      - plannedJoin
+      - port
+      - rank
+      - userExternalId
+      - vesselName
+    IntegrationAssignmentRequest:
+      type: object
+      description: An assignment. Each list replaces the stored one.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        vesselName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        vesselType:
+          type: string
+          maxLength: 200
+        rank:
+          type: string
+          minLength: 1
+          maxLength: 200
+        port:
+          type: string
+          minLength: 1
+          maxLength: 200
+        status:
+          enum:
+          - proposed
+          - confirmed
+          - joining
+          - onboard
+          - completed
+          - cancelled
+          type: string
+          description: |-
+            * `proposed` - Proposed
+            * `confirmed` - Confirmed
+            * `joining` - Joining
+            * `onboard` - On board
+            * `completed` - Completed
+            * `cancelled` - Cancelled
+          x-spec-enum-id: 5036175a37b3bef2
+          default: proposed
+        plannedJoin:
+          type: string
+          format: date
+        plannedSignOff:
+          type: string
+          format: date
+          nullable: true
+        hotel:
+          allOf:
+          - $ref: '#/components/schemas/IntegrationHotelRequest'
+          nullable: true
+        portAgent:
+          allOf:
+          - $ref: '#/components/schemas/IntegrationPortAgentRequest'
+          nullable: true
+        readinessItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationReadinessItemRequest'
+        joiningSteps:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationJoiningStepRequest'
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationAssignmentUpdateRequest'
+        travelLegs:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationTravelLegRequest'
+      required:
+      - plannedJoin
+      - port
+      - rank
+      - userExternalId
+      - vesselName
+    IntegrationAssignmentUpdate:
+      type: object
+      description: Without postedAt, a new text takes the current time.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          maxLength: 10000
+        postedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - text
+    IntegrationAssignmentUpdateRequest:
+      type: object
+      description: Without postedAt, a new text takes the current time.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        postedAt:
+          type: string
+          format: date-time
+      required:
+      - text
+    IntegrationAvailability:
+      type: object
+      description: The date from which a crew member can join.
+      properties:
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - availableFrom
+    IntegrationCompany:
+      type: object
+      description: The contacts and complaint procedure on the app's Help screen.
+      properties:
+        name:
+          type: string
+          readOnly: true
+          description: The server's COMPANY_NAME.
+        crewingName:
+          type: string
+          maxLength: 200
+        crewingPhone:
+          type: string
+          maxLength: 40
+        crewingEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        crewingHours:
+          type: string
+          maxLength: 200
+        crewingAddress:
+          type: string
+          maxLength: 10000
+        emergencyName:
+          type: string
+          maxLength: 200
+        emergencyPhone:
+          type: string
+          maxLength: 40
+        emergencyEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        complaintProcedure:
+          type: string
+          maxLength: 10000
+      required:
+      - name
+    IntegrationCompanyDocumentRequest:
+      type: object
+      description: A verified document that the company holds. Files need a multipart
+        body; without them the stored ones stay.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        type:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          type: string
+          description: |-
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+          x-spec-enum-id: f580abe2852a0f1e
+        status:
+          enum:
+          - verified
+          type: string
+          description: '* `verified` - verified'
+          x-spec-enum-id: 891bff9afd26650b
+        title:
+          type: string
+          nullable: true
+          maxLength: 200
+        note:
+          type: string
+          nullable: true
+          maxLength: 10000
+        extracted:
+          $ref: '#/components/schemas/IntegrationDocumentValuesRequest'
+        neverExpires:
+          type: boolean
+          nullable: true
+          description: Defaults to whether expiryDate is null.
+        replacesExternalId:
+          type: string
+          nullable: true
+          description: The document that this one renews, which is archived.
+        files:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: Up to 5 images (JPEG, PNG or HEIC) in page order, or 1 PDF;
+            15 MB each.
+      required:
+      - extracted
+      - type
+      - userExternalId
+    IntegrationCompanyRequest:
+      type: object
+      description: The contacts and complaint procedure on the app's Help screen.
+      properties:
+        crewingName:
+          type: string
+          maxLength: 200
+        crewingPhone:
+          type: string
+          maxLength: 40
+        crewingEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        crewingHours:
+          type: string
+          maxLength: 200
+        crewingAddress:
+          type: string
+          maxLength: 10000
+        emergencyName:
+          type: string
+          maxLength: 200
+        emergencyPhone:
+          type: string
+          maxLength: 40
+        emergencyEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        complaintProcedure:
+          type: string
+          maxLength: 10000
+    IntegrationCorrectedValuesRequest:
+      type: object
+      description: An omitted value is kept.
+      properties:
+        number:
+          type: string
+          maxLength: 200
+        issueDate:
+          type: string
+          format: date
+          nullable: true
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+        authority:
+          type: string
+          maxLength: 200
+        holderName:
+          type: string
+          maxLength: 200
+    IntegrationDocument:
+      type: object
+      description: A document that crew uploaded or that the company holds.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          type: string
+          description: |-
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+          x-spec-enum-id: f580abe2852a0f1e
+        status:
+          enum:
+          - extracting
+          - review_needed
+          - submitted
+          - verified
+          - rejected
+          type: string
+          description: |-
+            * `extracting` - extracting
+            * `review_needed` - review_needed
+            * `submitted` - submitted
+            * `verified` - verified
+            * `rejected` - rejected
+          x-spec-enum-id: 6c85fd675ba1c624
+        title:
+          type: string
+        note:
+          type: string
+        fileKeys:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: One opaque key per file, which changes with its content. Download
+            a file by its index here.
+        mime:
+          type: string
+          description: image/jpeg or application/pdf; empty for a document with no
+            files.
+        sizeBytes:
+          type: integer
+          description: The total of the stored files.
+        extracted:
+          allOf:
+          - $ref: '#/components/schemas/ExtractedValues'
+          description: What was read, until the user confirms; then the confirmed
+            values.
+        neverExpires:
+          type: boolean
+        rejectReason:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless the status is rejected.
+        replacesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The document that this one renews. It is archived when this
+            one is verified.
+        archivedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: If set, not counted and not flagged.
+        createdAt:
+          type: string
+          format: date-time
+        externalId:
+          type: string
+          nullable: true
+          description: Null for a document that crew uploaded.
+        userExternalId:
+          type: string
+          nullable: true
+        replacesExternalId:
+          type: string
+          nullable: true
+        changedFields:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The values that the user changed from what was read.
+        fileUrls:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The path of each file, in page order.
+      required:
+      - archivedAt
+      - changedFields
+      - createdAt
+      - externalId
+      - extracted
+      - fileKeys
+      - fileUrls
+      - id
+      - mime
+      - neverExpires
+      - note
+      - rejectReason
+      - replacesExternalId
+      - replacesId
+      - sizeBytes
+      - status
+      - title
+      - type
+      - userExternalId
+      - userId
+    IntegrationDocumentCorrectionRequest:
+      type: object
+      description: An omitted value is kept.
+      properties:
+        type:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - coe
+          - medical
+          - stcw_basic
+          - visa
+          - other
+          type: string
+          description: |-
+            * `passport` - passport
+            * `seaman_book` - seaman_book
+            * `coc` - coc
+            * `coe` - coe
+            * `medical` - medical
+            * `stcw_basic` - stcw_basic
+            * `visa` - visa
+            * `other` - other
+          x-spec-enum-id: f580abe2852a0f1e
+        title:
+          type: string
+          maxLength: 200
+        extracted:
+          $ref: '#/components/schemas/IntegrationCorrectedValuesRequest'
+        neverExpires:
+          type: boolean
+    IntegrationDocumentValuesRequest:
+      type: object
+      description: In a multipart body, send this as JSON text, or as parts named
+        like extracted.number.
+      properties:
+        number:
+          type: string
+          maxLength: 200
+        issueDate:
+          type: string
+          format: date
+          nullable: true
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+        authority:
+          type: string
+          maxLength: 200
+        holderName:
+          type: string
+          maxLength: 200
+    IntegrationEvent:
+      type: object
+      description: Once its user is erased, an event keeps its position, and its user,
+        record and data are null.
+      properties:
+        sequence:
+          type: integer
+          description: Counts from 1, without gaps.
+        cursor:
+          type: string
+        type:
+          enum:
+          - document.submitted
+          - form.submitted
+          - profile_change.submitted
+          - vacancy.applied
+          - availability.changed
+          type: string
+          description: |-
+            * `document.submitted` - document.submitted
+            * `form.submitted` - form.submitted
+            * `profile_change.submitted` - profile_change.submitted
+            * `vacancy.applied` - vacancy.applied
+            * `availability.changed` - availability.changed
+          x-spec-enum-id: 94062762a6eaf01f
+        createdAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        userExternalId:
+          type: string
+          nullable: true
+        recordId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The id for a decision.
+        data:
+          allOf:
+          - $ref: '#/components/schemas/IntegrationEventData'
+          nullable: true
+          description: The record as it was submitted.
+      required:
+      - createdAt
+      - cursor
+      - data
+      - recordId
+      - sequence
+      - type
+      - userExternalId
+      - userId
+    IntegrationEventData:
+      oneOf:
+      - $ref: '#/components/schemas/IntegrationDocument'
+      - $ref: '#/components/schemas/IntegrationFormAssignment'
+      - $ref: '#/components/schemas/IntegrationProfileChange'
+      - $ref: '#/components/schemas/IntegrationVacancyApplication'
+      - $ref: '#/components/schemas/IntegrationAvailability'
+    IntegrationEventPage:
+      type: object
+      description: Events, oldest first.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationEvent'
+        nextCursor:
+          type: string
+          nullable: true
+          description: The next value of after. Null in an empty feed.
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - nextCursor
+      - results
+    IntegrationFinanceItem:
+      type: object
+      description: An allotment or an advance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - allotment
+          - advance
+          type: string
+          description: |-
+            * `allotment` - Allotment
+            * `advance` - Advance
+          x-spec-enum-id: 1a20503a659d4ccf
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+        currency:
+          type: string
+          maxLength: 3
+        status:
+          type: string
+          description: The company's own word, such as paid.
+          maxLength: 200
+        beneficiary:
+          type: string
+          maxLength: 200
+        exchangeRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,8})?$
+          nullable: true
+          description: Units of the received currency for one unit of the item's currency.
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+          description: In the item's currency.
+        receivedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        receivedCurrency:
+          type: string
+          maxLength: 3
+        paidOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - currency
+      - externalId
+      - id
+      - kind
+      - status
+      - userExternalId
+    IntegrationFinanceItemRequest:
+      type: object
+      description: An allotment or an advance.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - allotment
+          - advance
+          type: string
+          description: |-
+            * `allotment` - Allotment
+            * `advance` - Advance
+          x-spec-enum-id: 1a20503a659d4ccf
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        status:
+          type: string
+          minLength: 1
+          description: The company's own word, such as paid.
+          maxLength: 200
+        beneficiary:
+          type: string
+          maxLength: 200
+        exchangeRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,8})?$
+          nullable: true
+          description: Units of the received currency for one unit of the item's currency.
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+          description: In the item's currency.
+        receivedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          nullable: true
+        receivedCurrency:
+          type: string
+          maxLength: 3
+        paidOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - currency
+      - kind
+      - status
+      - userExternalId
+    IntegrationFormAssignment:
+      type: object
+      description: A form given to one user. Once the user has started it, only dueDate
+        can change.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        templateExternalId:
+          type: string
+          nullable: true
+        template:
+          allOf:
+          - $ref: '#/components/schemas/AssignedTemplate'
+          readOnly: true
+          description: As it was when it was assigned.
+        kind:
+          enum:
+          - form
+          - declaration
+          type: string
+          description: |-
+            * `form` - Form
+            * `declaration` - Declaration
+          x-spec-enum-id: da05fb119fa9a0d8
+          default: form
+        dueDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - assigned
+          - draft
+          - submitted
+          - accepted
+          - returned
+          type: string
+          description: |-
+            * `assigned` - Assigned
+            * `draft` - Draft
+            * `submitted` - Submitted
+            * `accepted` - Accepted
+            * `returned` - Returned
+          x-spec-enum-id: 83b9797aacbfd183
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        answers:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+          readOnly: true
+          description: By field key. Final only while submitted or accepted.
+        signerName:
+          type: string
+          readOnly: true
+        attested:
+          type: boolean
+          readOnly: true
+        signedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        staffComment:
+          type: string
+          readOnly: true
+        signatureUrls:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+          description: By field key, the path of each signature image.
+      required:
+      - answers
+      - attested
+      - dueDate
+      - externalId
+      - id
+      - revision
+      - signatureUrls
+      - signedAt
+      - signerName
+      - staffComment
+      - status
+      - submittedAt
+      - template
+      - templateExternalId
+      - userExternalId
+    IntegrationFormAssignmentRequest:
+      type: object
+      description: A form given to one user. Once the user has started it, only dueDate
+        can change.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        templateExternalId:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - form
+          - declaration
+          type: string
+          description: |-
+            * `form` - Form
+            * `declaration` - Declaration
+          x-spec-enum-id: da05fb119fa9a0d8
+          default: form
+        dueDate:
+          type: string
+          format: date
+      required:
+      - dueDate
+      - templateExternalId
+      - userExternalId
+    IntegrationFormReturnRequest:
+      type: object
+      description: The comment is shown to the user.
+      properties:
+        revision:
+          type: integer
+          nullable: true
+          description: Any other than the record's gives 409 stale_revision.
+        comment:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - comment
+    IntegrationFormTemplate:
+      type: object
+      description: Replacing a template does not change the forms that are already
+        assigned.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        title:
+          type: string
+          maxLength: 200
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateField'
+      required:
+      - externalId
+      - fields
+      - id
+      - title
+    IntegrationFormTemplateRequest:
+      type: object
+      description: Replacing a template does not change the forms that are already
+        assigned.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateFieldRequest'
+      required:
+      - fields
+      - title
+    IntegrationHealthRecord:
+      type: object
+      description: A medical exam, vaccination or fitness result.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - medical_exam
+          - vaccination
+          - fitness
+          type: string
+          description: |-
+            * `medical_exam` - Medical Exam
+            * `vaccination` - Vaccination
+            * `fitness` - Fitness
+          x-spec-enum-id: 1e4c359c426ffc87
+        title:
+          type: string
+          description: For example, the vaccine's name.
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        result:
+          type: string
+          maxLength: 10000
+        isFit:
+          type: boolean
+          nullable: true
+          description: The outcome of an exam or test, if it has one.
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - date
+      - externalId
+      - id
+      - kind
+      - userExternalId
+    IntegrationHealthRecordRequest:
+      type: object
+      description: A medical exam, vaccination or fitness result.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - medical_exam
+          - vaccination
+          - fitness
+          type: string
+          description: |-
+            * `medical_exam` - Medical Exam
+            * `vaccination` - Vaccination
+            * `fitness` - Fitness
+          x-spec-enum-id: 1e4c359c426ffc87
+        title:
+          type: string
+          description: For example, the vaccine's name.
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        result:
+          type: string
+          maxLength: 10000
+        isFit:
+          type: boolean
+          nullable: true
+          description: The outcome of an exam or test, if it has one.
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - date
+      - kind
+      - userExternalId
+    IntegrationHotel:
+      type: object
+      description: The name is required with any other field.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 40
+        address:
+          type: string
+          maxLength: 10000
+        bookingReference:
+          type: string
+          maxLength: 40
+        checkIn:
+          type: string
+          format: date
+          nullable: true
+        checkOut:
+          type: string
+          format: date
+          nullable: true
+    IntegrationHotelRequest:
+      type: object
+      description: The name is required with any other field.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 40
+        address:
+          type: string
+          maxLength: 10000
+        bookingReference:
+          type: string
+          maxLength: 40
+        checkIn:
+          type: string
+          format: date
+          nullable: true
+        checkOut:
+          type: string
+          format: date
+          nullable: true
+    IntegrationJoiningStep:
+      type: object
+      description: Without updatedAt, a new or changed step takes the current time.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+        state:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - blocked
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `in_progress` - In Progress
+            * `done` - Done
+            * `blocked` - Blocked
+          x-spec-enum-id: 2733a8db5fe4eb77
+          default: pending
+        note:
+          type: string
+          maxLength: 10000
+        updatedAt:
+          type: string
+          format: date-time
+          description: Follows a change of the state or the note, unless it is changed
+            with them.
+      required:
+      - id
+      - name
+    IntegrationJoiningStepRequest:
+      type: object
+      description: Without updatedAt, a new or changed step takes the current time.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        state:
+          enum:
+          - pending
+          - in_progress
+          - done
+          - blocked
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `in_progress` - In Progress
+            * `done` - Done
+            * `blocked` - Blocked
+          x-spec-enum-id: 2733a8db5fe4eb77
+          default: pending
+        note:
+          type: string
+          maxLength: 10000
+        updatedAt:
+          type: string
+          format: date-time
+          description: Follows a change of the state or the note, unless it is changed
+            with them.
+      required:
+      - name
+    IntegrationNotice:
+      type: object
+      description: Without publishedAt, a new notice is published now and a stored
+        one keeps its time.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        title:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 10000
+        audience:
+          enum:
+          - seafarers
+          - everyone
+          type: string
+          description: |-
+            * `seafarers` - Approved seafarers
+            * `everyone` - Everyone
+          x-spec-enum-id: 0bbdf903e36543f8
+          default: seafarers
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - externalId
+      - id
+      - title
+    IntegrationNoticeRequest:
+      type: object
+      description: Without publishedAt, a new notice is published now and a stored
+        one keeps its time.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        audience:
+          enum:
+          - seafarers
+          - everyone
+          type: string
+          description: |-
+            * `seafarers` - Approved seafarers
+            * `everyone` - Everyone
+          x-spec-enum-id: 0bbdf903e36543f8
+          default: seafarers
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - title
+    IntegrationPayslip:
+      type: object
+      description: Without publishedAt a payslip is a draft, which crew do not see.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayslipLine'
+        period:
+          type: string
+          description: YYYY-MM
+          maxLength: 7
+        currency:
+          type: string
+          maxLength: 3
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Hidden from crew while empty or future.
+        vesselName:
+          type: string
+          maxLength: 200
+        exchangeRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,8})?$
+          nullable: true
+          description: Units of the exchange currency for one unit of the payslip's
+            currency.
+        exchangeCurrency:
+          type: string
+          maxLength: 3
+      required:
+      - currency
+      - externalId
+      - id
+      - lines
+      - net
+      - period
+      - userExternalId
+    IntegrationPayslipRequest:
+      type: object
+      description: Without publishedAt a payslip is a draft, which crew do not see.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayslipLineRequest'
+        period:
+          type: string
+          minLength: 1
+          description: YYYY-MM
+          maxLength: 7
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        net:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Hidden from crew while empty or future.
+        vesselName:
+          type: string
+          maxLength: 200
+        exchangeRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,8})?$
+          nullable: true
+          description: Units of the exchange currency for one unit of the payslip's
+            currency.
+        exchangeCurrency:
+          type: string
+          maxLength: 3
+      required:
+      - currency
+      - lines
+      - net
+      - period
+      - userExternalId
+    IntegrationPortAgent:
+      type: object
+      description: The agency's name is required with any other field.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 40
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 10000
+    IntegrationPortAgentRequest:
+      type: object
+      description: The agency's name is required with any other field.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        contactName:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 40
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 10000
+    IntegrationProfileChange:
+      type: object
+      description: A crew member's edits. A later revision of the same id supersedes
+        an earlier one.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - accepted
+          - rejected
+          - withdrawn
+          type: string
+          description: |-
+            * `pending` - pending
+            * `accepted` - accepted
+            * `rejected` - rejected
+            * `withdrawn` - withdrawn
+          x-spec-enum-id: b201a2baaf818a10
+        revision:
+          type: integer
+        changes:
+          allOf:
+          - $ref: '#/components/schemas/ProfileEdits'
+          description: Only the values that differ from the profile.
+        rejectReason:
+          type: string
+      required:
+      - changes
+      - id
+      - rejectReason
+      - revision
+      - status
+    IntegrationProfileChangeRejectionRequest:
+      type: object
+      description: The reason is shown to the user.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        revision:
+          type: integer
+          nullable: true
+          description: Any other than the record's gives 409 stale_revision.
+      required:
+      - reason
+    IntegrationReadinessItem:
+      type: object
+      description: The values as sent. The app derives met from the user's documents
+        if documentId or documentType is set.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          maxLength: 200
+        met:
+          type: boolean
+          default: false
+          description: Ignored when the item follows a document or a type.
+        reason:
+          type: string
+          nullable: true
+          description: Shown while the item is not met.
+          maxLength: 10000
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Seabag's id of a document.
+        documentType:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - medical
+          - stcw_basic
+          - ''
+          type: string
+          description: |-
+            * `passport` - Passport
+            * `seaman_book` - Seaman's book
+            * `coc` - Certificate of competency
+            * `medical` - Medical certificate
+            * `stcw_basic` - STCW basic training
+          x-spec-enum-id: 4932a6a27859d295
+      required:
+      - id
+      - label
+    IntegrationReadinessItemRequest:
+      type: object
+      description: The values as sent. The app derives met from the user's documents
+        if documentId or documentType is set.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        met:
+          type: boolean
+          default: false
+          description: Ignored when the item follows a document or a type.
+        reason:
+          type: string
+          nullable: true
+          description: Shown while the item is not met.
+          maxLength: 10000
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Seabag's id of a document.
+        documentType:
+          enum:
+          - passport
+          - seaman_book
+          - coc
+          - medical
+          - stcw_basic
+          - ''
+          type: string
+          description: |-
+            * `passport` - Passport
+            * `seaman_book` - Seaman's book
+            * `coc` - Certificate of competency
+            * `medical` - Medical certificate
+            * `stcw_basic` - STCW basic training
+          x-spec-enum-id: 4932a6a27859d295
+      required:
+      - label
+    IntegrationReasonRequest:
+      type: object
+      description: The reason is shown to the user.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - reason
+    IntegrationRevisionRequest:
+      type: object
+      description: The revision that the decision is about.
+      properties:
+        revision:
+          type: integer
+          nullable: true
+          description: Any other than the record's gives 409 stale_revision.
+    IntegrationSeaService:
+      type: object
+      description: One contract served.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        userExternalId:
+          type: string
+          nullable: true
+        vesselName:
+          type: string
+          maxLength: 200
+        vesselType:
+          type: string
+          maxLength: 200
+        rank:
+          type: string
+          maxLength: 200
+        signOn:
+          type: string
+          format: date
+        signOff:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - externalId
+      - id
+      - rank
+      - signOn
+      - userExternalId
+      - vesselName
+      - vesselType
+    IntegrationSeaServiceRequest:
+      type: object
+      description: One contract served.
+      properties:
+        userExternalId:
+          type: string
+          nullable: true
+        vesselName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        vesselType:
+          type: string
+          minLength: 1
+          maxLength: 200
+        rank:
+          type: string
+          minLength: 1
+          maxLength: 200
+        signOn:
+          type: string
+          format: date
+        signOff:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - rank
+      - signOn
+      - userExternalId
+      - vesselName
+      - vesselType
+    IntegrationTravelLeg:
+      type: object
+      description: Dates and times are wall time in the IANA zone of each end, as
+        printed on the ticket.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        departureTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$
+        arrivalTime:
+          type: string
+          nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$
+        mode:
+          enum:
+          - flight
+          - train
+          - bus
+          - car
+          - boat
+          type: string
+          description: |-
+            * `flight` - Flight
+            * `train` - Train
+            * `bus` - Bus
+            * `car` - Car
+            * `boat` - Boat
+          x-spec-enum-id: 67fd97ac62153016
+          default: flight
+        carrier:
+          type: string
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 40
+        bookingReference:
+          type: string
+          maxLength: 40
+        fromName:
+          type: string
+          maxLength: 200
+        fromCode:
+          type: string
+          maxLength: 40
+        toName:
+          type: string
+          maxLength: 200
+        toCode:
+          type: string
+          maxLength: 40
+        departureDate:
+          type: string
+          format: date
+        departureTimeZone:
+          type: string
+          maxLength: 40
+        arrivalDate:
+          type: string
+          format: date
+          nullable: true
+        arrivalTimeZone:
+          type: string
+          maxLength: 40
+      required:
+      - departureDate
+      - departureTime
+      - departureTimeZone
+      - fromName
+      - id
+      - toName
+    IntegrationTravelLegRequest:
+      type: object
+      description: Dates and times are wall time in the IANA zone of each end, as
+        printed on the ticket.
+      properties:
+        departureTime:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$
+        arrivalTime:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$
+        mode:
+          enum:
+          - flight
+          - train
+          - bus
+          - car
+          - boat
+          type: string
+          description: |-
+            * `flight` - Flight
+            * `train` - Train
+            * `bus` - Bus
+            * `car` - Car
+            * `boat` - Boat
+          x-spec-enum-id: 67fd97ac62153016
+          default: flight
+        carrier:
+          type: string
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 40
+        bookingReference:
+          type: string
+          maxLength: 40
+        fromName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        fromCode:
+          type: string
+          maxLength: 40
+        toName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        toCode:
+          type: string
+          maxLength: 40
+        departureDate:
+          type: string
+          format: date
+        departureTimeZone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        arrivalDate:
+          type: string
+          format: date
+          nullable: true
+        arrivalTimeZone:
+          type: string
+          maxLength: 40
+      required:
+      - departureDate
+      - departureTime
+      - departureTimeZone
+      - fromName
+      - toName
+    IntegrationUser:
+      type: object
+      description: A crew member's account and profile.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - applicant
+          - seafarer
+          type: string
+          description: |-
+            * `applicant` - Applicant
+            * `seafarer` - Seafarer
+          x-spec-enum-id: 5b3fd789fb72d1e6
+          default: applicant
+        approvalStatus:
+          enum:
+          - pending
+          - approved
+          - suspended
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `suspended` - Suspended
+          x-spec-enum-id: d3e91e7326a8c047
+          default: pending
+        isInvited:
+          type: boolean
+          default: false
+          description: Lets a pending user sign in.
+        isPayslipEligible:
+          type: boolean
+          default: false
+        isFinanceEligible:
+          type: boolean
+          default: false
+        fullName:
+          type: string
+          default: ''
+          maxLength: 200
+        birthDate:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+          default: ''
+          maxLength: 200
+        rank:
+          type: string
+          default: ''
+          maxLength: 200
+        phone:
+          type: string
+          description: Crew can edit this, so omitting it keeps the stored value.
+          maxLength: 50
+        address:
+          type: string
+          description: Crew can edit this, so omitting it keeps the stored value.
+          maxLength: 10000
+        nextOfKin:
+          allOf:
+          - $ref: '#/components/schemas/NextOfKin'
+          description: Crew can edit this, so omitting it keeps the stored value.
+        availableFrom:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - availableFrom
+      - email
+      - externalId
+      - id
+    IntegrationUserRequest:
+      type: object
+      description: A crew member's account and profile.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - applicant
+          - seafarer
+          type: string
+          description: |-
+            * `applicant` - Applicant
+            * `seafarer` - Seafarer
+          x-spec-enum-id: 5b3fd789fb72d1e6
+          default: applicant
+        approvalStatus:
+          enum:
+          - pending
+          - approved
+          - suspended
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `suspended` - Suspended
+          x-spec-enum-id: d3e91e7326a8c047
+          default: pending
+        isInvited:
+          type: boolean
+          default: false
+          description: Lets a pending user sign in.
+        isPayslipEligible:
+          type: boolean
+          default: false
+        isFinanceEligible:
+          type: boolean
+          default: false
+        fullName:
+          type: string
+          default: ''
+          maxLength: 200
+        birthDate:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+          default: ''
+          maxLength: 200
+        rank:
+          type: string
+          default: ''
+          maxLength: 200
+        phone:
+          type: string
+          description: Crew can edit this, so omitting it keeps the stored value.
+          maxLength: 50
+        address:
+          type: string
+          description: Crew can edit this, so omitting it keeps the stored value.
+          maxLength: 10000
+        nextOfKin:
+          allOf:
+          - $ref: '#/components/schemas/NextOfKinRequest'
+          description: Crew can edit this, so omitting it keeps the stored value.
+      required:
+      - email
+    IntegrationVacancy:
+      type: object
+      description: A position that crew can apply for.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if not created by PUT.
+        rank:
+          type: string
+          maxLength: 200
+        vesselType:
+          type: string
+          maxLength: 200
+        joinWindow:
+          type: string
+          maxLength: 200
+        requirements:
+          type: string
+          maxLength: 10000
+        closesAt:
+          type: string
+          format: date
+          description: The first day on which applications are refused.
+      required:
+      - closesAt
+      - externalId
+      - id
+      - joinWindow
+      - rank
+      - vesselType
+    IntegrationVacancyApplication:
+      type: object
+      description: An application, with the vacancy as it was at that time.
+      properties:
+        id:
+          type: string
+          format: uuid
+        appliedOn:
+          type: string
+          format: date
+        vacancy:
+          $ref: '#/components/schemas/IntegrationVacancy'
+      required:
+      - appliedOn
+      - id
+      - vacancy
+    IntegrationVacancyRequest:
+      type: object
+      description: A position that crew can apply for.
+      properties:
+        rank:
+          type: string
+          minLength: 1
+          maxLength: 200
+        vesselType:
+          type: string
+          minLength: 1
+          maxLength: 200
+        joinWindow:
+          type: string
+          minLength: 1
+          maxLength: 200
+        requirements:
+          type: string
+          maxLength: 10000
+        closesAt:
+          type: string
+          format: date
+          description: The first day on which applications are refused.
+      required:
+      - closesAt
+      - joinWindow
+      - rank
+      - vesselType
     JoiningStep:
       type: object
       description: |-
@@ -2105,6 +5579,36 @@ components:
       properties:
         label:
           type: string
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,3})?$
+          description: Positive for a deduction too; negative only for a reversal.
+        kind:
+          enum:
+          - earning
+          - deduction
+          type: string
+          description: |-
+            * `earning` - earning
+            * `deduction` - deduction
+          x-spec-enum-id: b59619507cac3464
+      required:
+      - amount
+      - kind
+      - label
+    PayslipLineRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        label:
+          type: string
+          minLength: 1
           maxLength: 200
         amount:
           type: string
@@ -2449,6 +5953,26 @@ components:
       required:
       - equals
       - key
+    RequiredIfRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          description: Another field of the template.
+        equals:
+          oneOf:
+          - type: string
+          - type: boolean
+          description: A boolean for a bool field; otherwise a string.
+      required:
+      - equals
+      - key
     SeaService:
       type: object
       description: |-
@@ -2545,6 +6069,59 @@ components:
         requiredIf:
           allOf:
           - $ref: '#/components/schemas/RequiredIf'
+          nullable: true
+          description: Makes the field required while another answer has this value.
+            Otherwise it is shown, and optional.
+      required:
+      - key
+      - type
+    TemplateFieldRequest:
+      type: object
+      description: |-
+        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
+
+        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
+        would need the camelCase name: use validate, or a field's validators, instead.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: ^[-a-zA-Z0-9_]+$
+        type:
+          enum:
+          - text
+          - date
+          - bool
+          - choice
+          - signature
+          type: string
+          description: |-
+            * `text` - text
+            * `date` - date
+            * `bool` - bool
+            * `choice` - choice
+            * `signature` - signature
+          x-spec-enum-id: 1939d9c6436c2189
+        label:
+          type: string
+          default: ''
+          description: Defaults to the key.
+          maxLength: 10000
+        required:
+          type: boolean
+          default: false
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 1000
+          description: Empty unless type is choice.
+          maxItems: 300
+        requiredIf:
+          allOf:
+          - $ref: '#/components/schemas/RequiredIfRequest'
           nullable: true
           description: Makes the field required while another answer has this value.
             Otherwise it is shown, and optional.
@@ -2767,3 +6344,6 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    integrationKey:
+      type: http
+      scheme: bearer
