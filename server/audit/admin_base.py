@@ -8,7 +8,7 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.contrib.admin.helpers import AdminForm
-from django.contrib.admin.templatetags.admin_urls import add_preserved_filters, admin_urlname
+from django.contrib.admin.templatetags.admin_urls import add_preserved_filters
 from django.contrib.auth import get_permission_codename
 from django.core.exceptions import ObjectDoesNotExist, PermissionDenied, ValidationError
 from django.db import connection, models, transaction
@@ -149,7 +149,7 @@ class AuditedAdmin(admin.ModelAdmin):
         self,
         request: HttpRequest,
         *,
-        form: forms.BaseForm,
+        form: Any,
         submit: Callable[[dict[str, Any]], HttpResponse],
         action_label: str,
         record: Any = None,
@@ -179,8 +179,9 @@ class AuditedAdmin(admin.ModelAdmin):
         return TemplateResponse(request, "admin/audit/action_form.html", context)
 
     def redirect_to_list(self, request: HttpRequest) -> HttpResponse:
-        context = {"preserved_filters": self.get_preserved_filters(request), "opts": self.opts}
-        return redirect(add_preserved_filters(context, reverse(admin_urlname(self.opts, "changelist"))))
+        context: dict[str, Any] = {"preserved_filters": self.get_preserved_filters(request), "opts": self.opts}
+        list_url = reverse(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist")
+        return redirect(add_preserved_filters(context, list_url))
 
 
 class CrewRecordAdmin(AuditedAdmin):

@@ -66,7 +66,7 @@ class FormAssignmentAdmin(CrewRecordAdmin):
             signature = get_signature(form=form, key=key, answers=form.submissions.get(pk=submission_id).answers)
         except ObjectDoesNotExist as error:
             raise Http404(f"submission_id={submission_id} has no signature at key={key}.") from error
-        self.record_action(request, "read_file", form)
+        self.record_action(request, "read_signature", form)
         with signature.file.open() as file:
             return HttpResponse(file.read(), content_type="image/png")
 

@@ -23,7 +23,8 @@ class KeyForm(forms.ModelForm):
 @admin.register(IntegrationKey)
 class IntegrationKeyAdmin(ReadOnlyMixin, NoDeletionMixin, AuditedAdmin):
     actions = ["revoke_selected_keys"]
-    fields = list_display = ["name", "created_at", "revoked_at"]
+    fields = ["name", "created_at", "revoked_at"]
+    list_display = ["name", "created_at", "revoked_at"]
     list_filter = [("revoked_at", admin.EmptyFieldListFilter)]
     ordering = ["-created_at"]
     search_fields = ["name"]

@@ -3,6 +3,7 @@
 import os
 from collections.abc import Iterator
 from pathlib import Path
+from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from django.conf import settings
@@ -45,7 +46,7 @@ def collect_user_records(user: User) -> dict[type[models.Model], list[models.Mod
     """Return the rows that deleting the user would delete, and those that it would only unlink."""
     collector = NestedObjects(using=DEFAULT_DB_ALIAS)
     collector.collect([user])
-    records = {model: set(instances) for model, instances in collector.model_objs.items()}
+    records: dict[Any, set[models.Model]] = {model: set(instances) for model, instances in collector.model_objs.items()}
     for relation in User._meta.related_objects:
         model = relation.field.model
         records.setdefault(model, set()).update(model._base_manager.filter(**{relation.field.name: user}))
