@@ -39,10 +39,14 @@ class KeyAuthenticationScheme(OpenApiAuthenticationExtension):
 
 
 class IntegrationSchema(ApiSchema):
-    """Prefixes the names of operations, which would otherwise collide with those of the app API."""
+    """Prefixes the names of operations and components, which would otherwise collide with those of the app API."""
 
     def get_operation_id(self) -> str:
         return f"integration_{super().get_operation_id()}"
+
+    def get_serializer_name(self, serializer: Any, direction: Any) -> str:
+        name = super().get_serializer_name(serializer, direction)
+        return f"Integration{name}" if serializer.__module__.startswith("integration.") else name
 
     def get_tags(self) -> list[str]:
         return ["integration"]
@@ -54,6 +58,10 @@ class IntegrationView(APIView):
     authentication_classes = [KeyAuthentication]
     schema = IntegrationSchema()
 
-    def record_action(self, action: str, *, record: Model, user: User | None) -> None:
-        key = cast(IntegrationKey, self.request.user)
-        record_audit_entry(actor=f"key:{key.name}", action=action, record=record, user=user)
+    @property
+    def key(self) -> IntegrationKey:
+        return cast(IntegrationKey, self.request.user)
+
+    def record_action(self, action: str, *, record: Model) -> None:
+        user = record if isinstance(record, User) else getattr(record, "user", None)
+        record_audit_entry(actor=f"key:{self.key.name}", action=action, record=record, user=user)

@@ -13,7 +13,7 @@ def create_key(*, name: str) -> str:
     """Store a new key and return its secret, which cannot be read again. Keys can share a name."""
     secret = SECRET_PREFIX + secrets.token_urlsafe(32)
     key = IntegrationKey(name=name.strip(), secret_hash=hash_secret(secret.encode()))
-    key.full_clean(exclude=["revoked_at"])
+    key.full_clean()
     key.save()
     return secret
 
