@@ -3399,6 +3399,7 @@ components:
           maxLength: 200
         vesselType:
           type: string
+          default: ''
           maxLength: 200
         rank:
           type: string
@@ -3476,6 +3477,7 @@ components:
           maxLength: 200
         vesselType:
           type: string
+          default: ''
           maxLength: 200
         rank:
           type: string
@@ -3590,38 +3592,47 @@ components:
           description: The server's COMPANY_NAME.
         crewingName:
           type: string
+          default: ''
           maxLength: 200
         crewingPhone:
           type: string
+          default: ''
           maxLength: 40
         crewingEmail:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         crewingHours:
           type: string
+          default: ''
           maxLength: 200
         crewingAddress:
           type: string
+          default: ''
           maxLength: 10000
         emergencyName:
           type: string
+          default: ''
           maxLength: 200
         emergencyPhone:
           type: string
+          default: ''
           maxLength: 40
         emergencyEmail:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         complaintProcedure:
           type: string
+          default: ''
           maxLength: 10000
       required:
       - name
@@ -3695,38 +3706,47 @@ components:
       properties:
         crewingName:
           type: string
+          default: ''
           maxLength: 200
         crewingPhone:
           type: string
+          default: ''
           maxLength: 40
         crewingEmail:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         crewingHours:
           type: string
+          default: ''
           maxLength: 200
         crewingAddress:
           type: string
+          default: ''
           maxLength: 10000
         emergencyName:
           type: string
+          default: ''
           maxLength: 200
         emergencyPhone:
           type: string
+          default: ''
           maxLength: 40
         emergencyEmail:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         complaintProcedure:
           type: string
+          default: ''
           maxLength: 10000
     IntegrationCorrectedValuesRequest:
       type: object
@@ -3921,6 +3941,7 @@ components:
       properties:
         number:
           type: string
+          default: ''
           maxLength: 200
         issueDate:
           type: string
@@ -3932,9 +3953,11 @@ components:
           nullable: true
         authority:
           type: string
+          default: ''
           maxLength: 200
         holderName:
           type: string
+          default: ''
           maxLength: 200
     IntegrationEvent:
       type: object
@@ -4053,6 +4076,7 @@ components:
           maxLength: 200
         beneficiary:
           type: string
+          default: ''
           maxLength: 200
         exchangeRate:
           type: string
@@ -4073,6 +4097,7 @@ components:
           nullable: true
         receivedCurrency:
           type: string
+          default: ''
           maxLength: 3
         paidOn:
           type: string
@@ -4117,6 +4142,7 @@ components:
           maxLength: 200
         beneficiary:
           type: string
+          default: ''
           maxLength: 200
         exchangeRate:
           type: string
@@ -4137,6 +4163,7 @@ components:
           nullable: true
         receivedCurrency:
           type: string
+          default: ''
           maxLength: 3
         paidOn:
           type: string
@@ -4212,7 +4239,7 @@ components:
             - type: string
             - type: boolean
           readOnly: true
-          description: By field key. Final only while submitted or accepted.
+          description: By field key. Empty while the status is draft.
         signerName:
           type: string
           readOnly: true
@@ -4367,6 +4394,7 @@ components:
           x-spec-enum-id: 1e4c359c426ffc87
         title:
           type: string
+          default: ''
           description: For example, the vaccine's name.
           maxLength: 200
         date:
@@ -4374,6 +4402,7 @@ components:
           format: date
         result:
           type: string
+          default: ''
           maxLength: 10000
         isFit:
           type: boolean
@@ -4409,6 +4438,7 @@ components:
           x-spec-enum-id: 1e4c359c426ffc87
         title:
           type: string
+          default: ''
           description: For example, the vaccine's name.
           maxLength: 200
         date:
@@ -4416,6 +4446,7 @@ components:
           format: date
         result:
           type: string
+          default: ''
           maxLength: 10000
         isFit:
           type: boolean
@@ -4435,15 +4466,19 @@ components:
       properties:
         name:
           type: string
+          default: ''
           maxLength: 200
         phone:
           type: string
+          default: ''
           maxLength: 40
         address:
           type: string
+          default: ''
           maxLength: 10000
         bookingReference:
           type: string
+          default: ''
           maxLength: 40
         checkIn:
           type: string
@@ -4459,15 +4494,19 @@ components:
       properties:
         name:
           type: string
+          default: ''
           maxLength: 200
         phone:
           type: string
+          default: ''
           maxLength: 40
         address:
           type: string
+          default: ''
           maxLength: 10000
         bookingReference:
           type: string
+          default: ''
           maxLength: 40
         checkIn:
           type: string
@@ -4504,6 +4543,7 @@ components:
           default: pending
         note:
           type: string
+          default: ''
           maxLength: 10000
         updatedAt:
           type: string
@@ -4537,6 +4577,7 @@ components:
           default: pending
         note:
           type: string
+          default: ''
           maxLength: 10000
         updatedAt:
           type: string
@@ -4650,6 +4691,7 @@ components:
           description: Hidden from crew while empty or future.
         vesselName:
           type: string
+          default: ''
           maxLength: 200
         exchangeRate:
           type: string
@@ -4660,6 +4702,7 @@ components:
             currency.
         exchangeCurrency:
           type: string
+          default: ''
           maxLength: 3
       required:
       - currency
@@ -4700,6 +4743,7 @@ components:
           description: Hidden from crew while empty or future.
         vesselName:
           type: string
+          default: ''
           maxLength: 200
         exchangeRate:
           type: string
@@ -4710,6 +4754,7 @@ components:
             currency.
         exchangeCurrency:
           type: string
+          default: ''
           maxLength: 3
       required:
       - currency
@@ -4723,22 +4768,27 @@ components:
       properties:
         name:
           type: string
+          default: ''
           maxLength: 200
         contactName:
           type: string
+          default: ''
           maxLength: 200
         phone:
           type: string
+          default: ''
           maxLength: 40
         email:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         address:
           type: string
+          default: ''
           maxLength: 10000
     IntegrationPortAgentRequest:
       type: object
@@ -4746,22 +4796,27 @@ components:
       properties:
         name:
           type: string
+          default: ''
           maxLength: 200
         contactName:
           type: string
+          default: ''
           maxLength: 200
         phone:
           type: string
+          default: ''
           maxLength: 40
         email:
           oneOf:
           - type: string
             format: email
+            default: ''
             maxLength: 254
           - type: string
             maxLength: 0
         address:
           type: string
+          default: ''
           maxLength: 10000
     IntegrationProfileChange:
       type: object
@@ -4831,6 +4886,7 @@ components:
         reason:
           type: string
           nullable: true
+          default: ''
           description: Shown while the item is not met.
           maxLength: 10000
         documentId:
@@ -4854,6 +4910,7 @@ components:
             * `medical` - Medical certificate
             * `stcw_basic` - STCW basic training
           x-spec-enum-id: 4932a6a27859d295
+          default: ''
       required:
       - id
       - label
@@ -4873,6 +4930,7 @@ components:
         reason:
           type: string
           nullable: true
+          default: ''
           description: Shown while the item is not met.
           maxLength: 10000
         documentId:
@@ -4896,6 +4954,7 @@ components:
             * `medical` - Medical certificate
             * `stcw_basic` - STCW basic training
           x-spec-enum-id: 4932a6a27859d295
+          default: ''
       required:
       - label
     IntegrationReasonRequest:
@@ -5022,24 +5081,29 @@ components:
           default: flight
         carrier:
           type: string
+          default: ''
           maxLength: 200
         number:
           type: string
+          default: ''
           maxLength: 40
         bookingReference:
           type: string
+          default: ''
           maxLength: 40
         fromName:
           type: string
           maxLength: 200
         fromCode:
           type: string
+          default: ''
           maxLength: 40
         toName:
           type: string
           maxLength: 200
         toCode:
           type: string
+          default: ''
           maxLength: 40
         departureDate:
           type: string
@@ -5053,6 +5117,7 @@ components:
           nullable: true
         arrivalTimeZone:
           type: string
+          default: ''
           maxLength: 40
       required:
       - departureDate
@@ -5093,12 +5158,15 @@ components:
           default: flight
         carrier:
           type: string
+          default: ''
           maxLength: 200
         number:
           type: string
+          default: ''
           maxLength: 40
         bookingReference:
           type: string
+          default: ''
           maxLength: 40
         fromName:
           type: string
@@ -5106,6 +5174,7 @@ components:
           maxLength: 200
         fromCode:
           type: string
+          default: ''
           maxLength: 40
         toName:
           type: string
@@ -5113,6 +5182,7 @@ components:
           maxLength: 200
         toCode:
           type: string
+          default: ''
           maxLength: 40
         departureDate:
           type: string
@@ -5127,6 +5197,7 @@ components:
           nullable: true
         arrivalTimeZone:
           type: string
+          default: ''
           maxLength: 40
       required:
       - departureDate
@@ -5316,6 +5387,7 @@ components:
           maxLength: 200
         requirements:
           type: string
+          default: ''
           maxLength: 10000
         closesAt:
           type: string
@@ -5362,6 +5434,7 @@ components:
           maxLength: 200
         requirements:
           type: string
+          default: ''
           maxLength: 10000
         closesAt:
           type: string
