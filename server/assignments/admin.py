@@ -2,11 +2,13 @@ from typing import Any
 
 from django.contrib import admin
 from django.db import models
+from django.db.models import Q, QuerySet
 from django.forms import Textarea
 from django.http import HttpRequest
 
 from assignments.models import Assignment, AssignmentUpdate, HealthRecord, JoiningStep, ReadinessItem, TravelLeg
 from audit.admin_base import USER_SEARCH_FIELDS, CrewRecordAdmin
+from documents.admin import get_viewable_types
 from documents.models import Document
 
 SHORT_TEXT_WIDGETS: Any = {models.TextField: {"widget": Textarea({"rows": 2, "cols": 32})}}
@@ -24,11 +26,18 @@ class ReadinessItemInline(ItemInline):
     def get_formset(self, request: HttpRequest, obj: Assignment | None = None, **kwargs: Any) -> Any:
         formset = super().get_formset(request, obj, **kwargs)
         field: Any = formset.form.base_fields["document"]
-        field.queryset = obj.user.documents.order_by("type", "-created_at") if obj else Document.objects.none()
+        field.queryset = get_selectable_documents(request, obj) if obj else Document.objects.none()
         field.label_from_instance = lambda document: f"{document}, added {document.created_at:%Y-%m-%d}"
         # The related-object links would open the document admin's own add and delete pages.
         field.widget = field.widget.widget
         return formset
+
+
+def get_selectable_documents(request: HttpRequest, assignment: Assignment) -> QuerySet[Document]:
+    """A document that an item already follows stays selectable, or saving the page would unlink it."""
+    is_followed = Q(pk__in=assignment.readiness_items.values("document"))
+    documents = assignment.user.documents.filter(Q(type__in=get_viewable_types(request)) | is_followed)
+    return documents.order_by("type", "-created_at")
 
 
 class JoiningStepInline(ItemInline):

@@ -10,6 +10,8 @@ admin.site.site_header = admin.site.site_title = "Seabag"
 admin.site.index_title = "Crewing office"
 admin.site.index_template = "admin/audit/index.html"
 admin.site.site_url = None
+# Scans and checklists need the width.
+admin.site.enable_nav_sidebar = False
 
 admin.site.unregister([StaffUser, Group])
 

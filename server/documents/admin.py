@@ -24,6 +24,11 @@ HEALTH_PERMISSION = "assignments.view_healthrecord"
 Status = Document.Status
 
 
+def get_viewable_types(request: HttpRequest) -> list[str]:
+    can_view_health = request.user.has_perm(HEALTH_PERMISSION)
+    return [value for value in Document.Type.values if can_view_health or value != Document.Type.MEDICAL]
+
+
 class MultipleFileInput(forms.FileInput):
     allow_multiple_selected = True
 
@@ -91,8 +96,7 @@ class DocumentAdmin(ReadOnlyMixin, CrewRecordAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Document]:
         """Every page, decision and file of this admin finds its document here."""
-        documents = super().get_queryset(request)
-        return documents if request.user.has_perm(HEALTH_PERMISSION) else documents.exclude(type=Document.Type.MEDICAL)
+        return super().get_queryset(request).filter(type__in=get_viewable_types(request))
 
     def has_add_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return request.user.has_perm("documents.add_document")
@@ -117,7 +121,9 @@ class DocumentAdmin(ReadOnlyMixin, CrewRecordAdmin):
             }
             for name in REVIEWED_FIELD_NAMES
         ]
-        return {"rows": rows, "is_pdf": record.mime == PDF_MIME}
+        # The reviewer compares the holder's name with the profile's.
+        subtitle = f"{record} – {record.user.profile.full_name or record.user.email}"
+        return {"rows": rows, "is_pdf": record.mime == PDF_MIME, "subtitle": subtitle}
 
     def add_view(self, request: HttpRequest, form_url: str = "", extra_context: Any = None) -> HttpResponse:
         """Replaces the stock view, which would convert the images inside its transaction."""

@@ -38,3 +38,20 @@ def test_edit_of_a_travel_leg_reaches_the_app(seafarer, seafarer_client):
     )
 
     assert seafarer_client.get("/api/v1/assignments").json()[0]["travelLegs"][0]["number"] == "GA 824"
+
+
+def test_medical_document_is_not_offered_without_the_health_permission(seafarer):
+    document = DocumentFactory(user=seafarer, type="medical")
+
+    page = create_staff_client("Crewing").get(get_record_url(AssignmentFactory(user=seafarer))).text
+
+    assert str(document.pk) not in page
+
+
+def test_save_without_the_health_permission_keeps_a_followed_medical_document(seafarer):
+    assignment = AssignmentFactory(user=seafarer)
+    item = assignment.readiness_items.create(label="Medical", document=DocumentFactory(user=seafarer, type="medical"))
+
+    response = post_change_form(create_staff_client("Crewing"), get_record_url(assignment))
+
+    assert (response.status_code, assignment.readiness_items.get().document) == (302, item.document)

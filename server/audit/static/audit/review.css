@@ -14,6 +14,12 @@
   table-layout: fixed;
 }
 
+.review-table caption {
+  padding: 8px;
+  font-weight: bold;
+  text-align: start;
+}
+
 .review-table td,
 .review-table th {
   overflow-wrap: anywhere;

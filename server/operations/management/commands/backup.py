@@ -26,4 +26,5 @@ class Command(BaseCommand):
             raise CommandError("Another backup is running.") from error
         except (OSError, CalledProcessError) as error:
             raise CommandError(f"The backup failed: {error}") from error
-        self.stdout.write(f"Wrote {output_directory}")
+        file_count = sum(path.is_file() for path in (output_directory / "media").rglob("*"))
+        self.stdout.write(f"Wrote {output_directory}: the database and {file_count} files from {settings.MEDIA_ROOT}")
