@@ -46,8 +46,9 @@ def get_feature_flags(user: User) -> list[str]:
 
 
 def has_current_assignment(user: User) -> bool:
-    return (
-        user.assignments.exclude(status="cancelled")
-        .exclude(status="completed", completed_at__lt=timezone.now() - JOINING_RETENTION)
-        .exists()
+    # A user has few assignments, and reading them costs less CPU than compiling the equivalent filter.
+    earliest_completion = timezone.now() - JOINING_RETENTION
+    return any(
+        status != "cancelled" and (completed_at is None or completed_at >= earliest_completion)
+        for status, completed_at in user.assignments.values_list("status", "completed_at")
     )
