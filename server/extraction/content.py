@@ -3,11 +3,13 @@
 import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
+from functools import partial
 
+from extraction import linking
 from extraction.dates import DateMatch, find_dates
 from extraction.labels import MASK, Label, find_labels
 from extraction.layout import Page, Span
-from extraction.linking import Link, link_values
+from extraction.linking import GENERIC_KINDS, PROSE_KINDS, Link
 from extraction.mrz_zone import MrzZone, find_mrz_zone, is_mrz_line
 from extraction.paragraphs import join_fragments, join_paragraphs
 from extraction.text import fold_text, replace_homoglyphs
@@ -58,19 +60,26 @@ def analyze_page(page: Page) -> PageContent:
     numbers = [number for block in blocks for number in find_numbers(block, mask_text(block, non_numbers))]
     phrases = [phrase for block in blocks for phrase in find_phrases(block, mask_text(block, non_phrases))]
     durations = [duration for block in blocks for duration in find_unlimited_values(block)]
-    links = [
-        *link_values(labels=date_labels, values=[*dates, *durations], all_labels=captions, max_gap_word_count=7),
-        *link_values(labels=number_labels, values=numbers, all_labels=captions, max_gap_word_count=1),
-        *link_values(labels=text_labels, values=phrases, all_labels=captions, max_gap_word_count=0),
-    ]
+    link = partial(linking.link_values, all_labels=captions)
+    links = link(labels=date_labels, values=[*dates, *durations], calculate_pair_cost=linking.calculate_date_cost)
+    links += link(labels=number_labels, values=numbers, calculate_pair_cost=linking.calculate_number_cost)
+    # Dates and numbers are easy to recognise, so their links show how the page arranges its fields.
+    phrase_cost = partial(linking.calculate_phrase_cost, usual_arrangement=linking.find_usual_arrangement(links))
+    links += link(labels=text_labels, values=phrases, calculate_pair_cost=phrase_cost)
     return PageContent(blocks, find_mrz_zone(page, lines), labels, dates, numbers, phrases, links)
 
 
 def is_caption(label: Label) -> bool:
     """Whether the label introduces a value, and is not a word inside a sentence or a name."""
     following_text = label.span.following_text
-    if label.kind in ("name_cue", "issued_by") or re.match(r"\.? ?:", following_text):
+    if label.kind in PROSE_KINDS or re.match(r"\.? ?:", following_text):
         return True
+    if label.kind in GENERIC_KINDS and re.search(r"[\w.] $", label.span.preceding_text):
+        return False
+    if label.kind == "authority" and re.fullmatch(
+        r"[A-Z]+ [A-Z]{2}|\w+ [A-Z][a-z]", label.span.text + following_text[:3]
+    ):
+        return False
     is_one_word = label.span.text.isalpha()
     return not (is_one_word and (label.is_embedded or re.match(r" (?:[a-z]{2}|OF\b)", following_text)))
 
@@ -91,9 +100,12 @@ def find_numbers(block: Span, masked_text: str) -> Iterator[Span]:
 
 def find_phrases(block: Span, masked_text: str) -> Iterator[Span]:
     for match in re.finditer(rf"[^\W_][^\t\n:{MASK}]*", masked_text):
-        # The last alternative is the field number of the next label, as in "PRAHA 10. Height".
-        text = re.sub(r"[ /(,;_-]+$|\s\d\d?\.\s*$", "", match[0])
-        if sum(map(str.isalpha, text)) >= 2 or (text.isupper() and len(text) == 1):
+        text = match[0]
+        # A passport numbers its labels, as in "PRAHA 10. Height".
+        if masked_text[match.end() : match.end() + 1] == MASK:
+            text = re.sub(r"(?:^|\s)\d\d?\.?\s*$", "", text)
+        text = text.rstrip(" /(,;_-")
+        if sum(map(str.isalnum, text)) >= 2 or text.isupper():
             yield block.slice_text(match.start(), match.start() + len(text))
 
 

@@ -16,15 +16,17 @@ from extraction.vocabulary import load_vocabulary
 MIN_YEAR, MAX_YEAR = 1900, 2099
 TWO_DIGIT_YEAR_PIVOT = 50
 MIN_FUZZY_MONTH_LENGTH = 6
+SLASH_LOOKALIKES = "ijl"
 
 DAY = r"(?P<day>\d{1,2})(?:\s?(?:st|nd|rd|th|er)\b|th)?"
 YEAR = r"(?P<year>\d{4}|\d{2})(?!\d|:\d\d)"
 FULL_YEAR = r"(?P<year>\d{4})(?!\d)"
 GAP = r"[\s.,/'’\"»”-]{0,4}"
-MONTH_WORD = r"(?:0ct|n0v|[^\W\d_])[^\W\d_]{0,11}"
+MONTH_WORD = r"(?:0[ck]t|n0[vp]|[^\W\d_])[^\W\d_]{0,11}"
 SLASH = r"[.-]?\s?/\s?"
 # OCR returns arbitrary characters for the half of a bilingual month that is not in Latin script.
-BILINGUAL_MONTH = rf"(?:[^/\n]{{1,9}}{SLASH})?{MONTH_WORD}(?:{SLASH}\d?{MONTH_WORD}){{0,2}}"
+BILINGUAL_MONTH = rf"(?:(?:[^\s/]{{1,9}}|[^/\d\n]{{1,9}}){SLASH})?{MONTH_WORD}(?:{SLASH}\d?{MONTH_WORD}){{0,2}}"
+BILINGUAL_MONTH_WITHOUT_SLASH = rf"{MONTH_WORD} {MONTH_WORD}"
 NUMERIC_START = r"(?<![\d/])(?<!\d\.)"
 NUMERIC_END = r"(?!/\w|\.\d)"
 PATTERNS = [
@@ -32,6 +34,7 @@ PATTERNS = [
     for pattern in (
         rf"(?<!\d){DAY}{GAP}(?:day\s?of\s?|of\s|de\s|bulan\s)?(?P<month>{MONTH_WORD}){GAP}(?:de\s|tahun\s)?{YEAR}",
         rf"(?<![\d/.]){DAY}[\s.-]{{0,2}}(?P<month>{BILINGUAL_MONTH})[\s.,'-]{{0,3}}{YEAR}",
+        rf"(?<!\d){DAY} ?(?P<month>{BILINGUAL_MONTH_WITHOUT_SLASH})\s?{YEAR}",
         rf"(?<![^\W\d_])(?P<month>{MONTH_WORD}){GAP}{DAY}[\s.,/-]{{1,3}}{FULL_YEAR}",
         rf"(?<![\w/-]){FULL_YEAR}{GAP}(?P<month>{MONTH_WORD}){GAP}{DAY}(?!\d|{GAP}\d{{4}})",
         rf"{NUMERIC_START}{FULL_YEAR}\s?[./年-]\s?(?P<month>\d\d?)\s?[./月-]\s?{DAY}(?!\d){NUMERIC_END}",
@@ -47,6 +50,7 @@ class DateMatch:
 
     day_first and month_first are the two interpretations, or None for one that is not a calendar date. They are
     equal when the notation has only one. separator is set for a numeric date that ends with the year.
+    digit_indexes are the positions of the day, the year and a numeric month, counted from start.
     """
 
     start: int
@@ -54,6 +58,7 @@ class DateMatch:
     day_first: date | None
     month_first: date | None
     separator: str | None
+    digit_indexes: tuple[int, ...]
 
     @property
     def interpretations(self) -> list[date]:
@@ -80,6 +85,8 @@ def parse_month_word(word: str) -> int | None:
     month_numbers = get_month_numbers()
     if word in month_numbers:
         return month_numbers[word]
+    if len(word) == 4 and word[0] in SLASH_LOOKALIKES:
+        return month_numbers.get(word[1:])
     if len(word) < MIN_FUZZY_MONTH_LENGTH:
         return None
     # The slash of APR/AVR is often dropped or read as a letter.
@@ -94,6 +101,9 @@ def parse_month(text: str) -> int | None:
     """Of a bilingual month the last readable name counts, since English or French is printed second."""
     if text.isdecimal():
         return int(text)
+    if "/" not in text and " " in text:
+        first, second = (parse_month_word(word.replace("0", "o")) for word in text.split())
+        return first if first == second else None
     numbers = (parse_month_word(compact_text(part).replace("0", "o")) for part in reversed(text.split("/")))
     return next(filter(None, numbers), None)
 
@@ -117,7 +127,9 @@ def parse_match(match: re.Match[str]) -> DateMatch | None:
     day_first = build_date(match["year"], month, day)
     # No country that separates with dots or spaces writes the month first.
     month_first = build_date(match["year"], day, month) if separator in ("/", "-") else day_first
-    return DateMatch(start, end, day_first, month_first, separator) if day_first or month_first else None
+    groups = [name for name in ("day", "month", "year") if match[name].isdecimal()]
+    digit_indexes = tuple(index - start for name in groups for index in range(*match.span(name)))
+    return DateMatch(start, end, day_first, month_first, separator, digit_indexes) if day_first or month_first else None
 
 
 def find_dates(text: str) -> list[DateMatch]:

@@ -1,23 +1,26 @@
 """Find the vocabulary's labels in a block of text, allowing for OCR errors."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 
 from rapidfuzz import fuzz, process
+from rapidfuzz.distance import Levenshtein
 
 from extraction.layout import Span
-from extraction.text import compact_text, fold_text
+from extraction.text import UNREADABLE, compact_text, fold_text
 from extraction.vocabulary import load_vocabulary
 
 # A label of this length is recognised even where OCR dropped the spaces around it.
 MIN_UNDELIMITED_LENGTH = 9
 MIN_FUZZY_LENGTH = 7
-# The similarity, from 0 to 100, that text must have to a label. Text that OCR was sure of must be closer.
-MIN_SIMILARITY = 74
-MIN_CONFIDENT_SIMILARITY = 88
+# The similarity, from 0 to 100, that text must have to a label. Text that OCR was sure of may differ by one letter.
+MIN_SIMILARITY = 72
 CONFIDENT_GLYPH_THRESHOLD = 0.8
 MASK = "\0"
+HEAD_WORD = rf"(?:[^\W\d_]++|{UNREADABLE})[ .,'&]{{0,3}}"
+HEAD_PATTERN = rf"(?<![^\W\d_])(?:(?:{HEAD_WORD}){{1,5}}/ ?|(?:{UNREADABLE} )+)$"
 
 
 @dataclass(frozen=True)
@@ -61,46 +64,60 @@ def get_fuzzy_labels() -> list[str]:
 
 def find_labels(block_span: Span, masked_text: str) -> list[Label]:
     """masked_text is the text of block_span with MASK in place of the characters that are known to be values."""
+    folded = fold_text(masked_text)
+    indexes = [index for index, character in enumerate(folded) if character.isalnum() or character == MASK]
+    compact = "".join(folded[index] for index in indexes)
+    found = [*match_exactly(masked_text, compact, indexes), *match_fuzzily(block_span, compact, indexes)]
     accepted: list[LabelMatch] = []
-    for match in sorted(match_labels(block_span, masked_text), key=lambda match: -match.score):
-        if all(match.end <= other.start or other.end <= match.start for other in accepted):
+    for match in sorted(found, key=lambda match: -match.score):
+        is_free = all(match.end <= other.start or other.end <= match.start for other in accepted)
+        if is_free and is_label_position(masked_text, match.start, match.end):
             accepted.append(match)
     accepted.sort(key=lambda match: match.start)
     matches = include_translations(merge_translations(accepted, masked_text), masked_text)
     return [Label(block_span.slice_text(match.start, match.end), match.kind) for match in matches]
 
 
-def match_labels(block_span: Span, text: str) -> list[LabelMatch]:
-    folded = fold_text(text)
-    indexes = [index for index, character in enumerate(folded) if character.isalnum() or character == MASK]
-    compact = "".join(folded[index] for index in indexes)
-    matches = [LabelMatch(*sign.span(), "bare_number", 1) for sign in re.finditer(r"№|#|\bN[°º]", text)]
+def match_exactly(text: str, compact: str, indexes: list[int]) -> Iterator[LabelMatch]:
+    """indexes holds the position in text of each character of compact."""
+    for sign in re.finditer(r"№|(?<=[A-Za-z] )#|\bN[°º]|\bN[eg]?(?= [A-Z]{1,4}[ -]?\d)|\bN[eg](?= ?\d)", text):
+        yield LabelMatch(*sign.span(), "bare_number", 1)
     for label, kind in get_label_kinds().items():
         for found in re.finditer(label, compact) if label in compact else ():
             start, end = indexes[found.start()], indexes[found.end() - 1] + 1
-            is_delimited = is_word_boundary(text, start) and is_word_boundary(text, end)
-            if (is_delimited or len(label) >= MIN_UNDELIMITED_LENGTH) and is_label_position(text, start, end):
-                matches.append(LabelMatch(start, end, kind, len(label)))
+            is_start, is_end = is_word_boundary(text, start), is_word_boundary(text, end)
+            # The last condition keeps "Certificate No" from being found in "Certificate Notes".
+            can_be_undelimited = len(label) >= MIN_UNDELIMITED_LENGTH and len(text[start:end].split()[-1]) > 2
+            if (is_start and is_end) or (can_be_undelimited and (is_start or is_end)):
+                # One more letter is a slash that was misread.
+                has_slash = not is_end and is_word_boundary(text, end + 1) and text[end].islower()
+                yield LabelMatch(start, end + has_slash, kind, len(label))
+
+
+def match_fuzzily(block_span: Span, compact: str, indexes: list[int]) -> Iterator[LabelMatch]:
     if block_span.confidence == 1 or len(compact) < MIN_FUZZY_LENGTH - 1:
-        return matches
-    similar = process.extract(
-        compact, get_fuzzy_labels(), scorer=fuzz.partial_ratio, score_cutoff=MIN_SIMILARITY, limit=None
-    )
-    for label, _, _ in similar:
+        return
+    labels = get_fuzzy_labels()
+    for label, _, _ in process.extract_iter(compact, labels, scorer=fuzz.partial_ratio, score_cutoff=MIN_SIMILARITY):
         alignment = fuzz.partial_ratio_alignment(label, compact)
-        if alignment and MASK not in (found_text := compact[alignment.dest_start : alignment.dest_end]):
-            start, end = snap_to_words(text, indexes[alignment.dest_start], indexes[alignment.dest_end - 1] + 1)
-            similarity = min(fuzz.ratio(label, found_text), fuzz.ratio(label, compact_text(text[start:end])) + 5)
-            if start < end and similarity >= get_min_similarity(block_span.slice_text(start, end), label):
-                score = len(label) * (1 - 2.5 * (1 - similarity / 100)) - 0.5
-                if is_label_position(text, start, end):
-                    matches.append(LabelMatch(start, end, get_label_kinds()[label], score))
-    return matches
+        if alignment is None or MASK in compact[alignment.dest_start : alignment.dest_end]:
+            continue
+        start, end = snap_to_words(block_span.text, indexes[alignment.dest_start], indexes[alignment.dest_end - 1] + 1)
+        span, kind = block_span.slice_text(start, end), get_label_kinds()[label]
+        if is_misreading(span, label, kind):
+            error_count = Levenshtein.distance(label, compact_text(span.text))
+            yield LabelMatch(start, end, kind, len(label) - 2.5 * error_count - 0.5)
 
 
-def get_min_similarity(span: Span, label: str) -> float:
+def is_misreading(span: Span, label: str, kind: str) -> bool:
+    text = compact_text(span.text).replace("rn", "m")
+    # Without its word for "number", a label is only the title of the document.
+    if kind.endswith("_number") and not re.search(r"\bn[o0ru]|n[o0]\b|numb", fold_text(span.text)):
+        return False
+    if Levenshtein.distance(label.replace("rn", "m"), text) <= 1:
+        return True
     is_confident = all(glyph.confidence >= CONFIDENT_GLYPH_THRESHOLD for glyph in span.glyphs)
-    return MIN_CONFIDENT_SIMILARITY if is_confident or len(label) < MIN_UNDELIMITED_LENGTH else MIN_SIMILARITY
+    return not is_confident and len(label) >= MIN_UNDELIMITED_LENGTH and fuzz.ratio(label, text) >= MIN_SIMILARITY
 
 
 def is_word_boundary(text: str, index: int) -> bool:
@@ -157,7 +174,7 @@ def include_translations(matches: list[LabelMatch], text: str) -> list[LabelMatc
     for index, match in enumerate(matches):
         lower_limit = extended[-1].end if extended else 0
         upper_limit = matches[index + 1].start if index + 1 < len(matches) else len(text)
-        head = re.search(r"(?:[^\W\d_]+[ .']{0,2}){1,4}/ ?$", text[lower_limit : match.start])
+        head = re.search(HEAD_PATTERN, text[lower_limit : match.start])
         # After a label in mixed case, a word in capitals is the value.
         word = r"[^\W\d_]+" if text[match.start : match.end].isupper() else r"(?![A-Z]{2})[^\W\d_]+"
         tail = re.match(rf"\.? ?/ ?(?:{word}\b[ .'’/]{{0,3}}){{1,5}}|\(s\)", text[match.end : upper_limit])

@@ -65,6 +65,12 @@ class Glyph:
     confidence: float
 
 
+def combine_confidences(glyphs: Iterable[Glyph]) -> float:
+    """One misread character spoils a value, so the weakest letter or digit has half of the weight."""
+    confidences = [glyph.confidence for glyph in glyphs if glyph.character.isalnum()] or [0.0]
+    return (fmean(confidences) + min(confidences)) / 2
+
+
 @dataclass(frozen=True, eq=False)
 class Block:
     """A line, or a paragraph of lines. In text, a tab is a wide gap and a newline is a line wrap."""
@@ -139,9 +145,7 @@ class Span:
 
     @cached_property
     def confidence(self) -> float:
-        """The OCR confidence. One misread character spoils a value, so the weakest has half of the weight."""
-        confidences = [glyph.confidence for glyph in self.glyphs if glyph.character.isalnum()] or [0.0]
-        return (fmean(confidences) + min(confidences)) / 2
+        return combine_confidences(self.glyphs)
 
     def slice_text(self, start: int, end: int) -> "Span":
         """Return the span of self.text[start:end]."""

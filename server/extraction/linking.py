@@ -4,15 +4,31 @@ Distances are in line heights.
 """
 
 import re
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from enum import Enum, auto
 
 from extraction.labels import Label
 from extraction.layout import Box, Span
 
 MAX_COST = 3.2
 MAX_ROW_OFFSET = 0.95
+# A cell can hold a name in two scripts, of which only the second line is readable.
+MAX_PHRASE_ROW_OFFSET = 1.5
+ARRANGEMENT_BIAS = 0.5
+PROSE_KINDS = {"name_cue", "issued_by"}
 GENERIC_KINDS = {"bare_number", "bare_date", "range_start", "range_end", "validity"}
+
+
+class Arrangement(Enum):
+    """Where a value is, seen from its label."""
+
+    SAME_LINE = auto()
+    RIGHT = auto()
+    LEFT = auto()
+    BELOW = auto()
+    ABOVE = auto()
 
 
 @dataclass(frozen=True)
@@ -22,14 +38,34 @@ class Link:
     cost: float
 
 
+def get_arrangement(label: Span, value: Span) -> Arrangement:
+    is_same_row = abs(label.box.center_y - value.box.center_y) < value.line_height / 2
+    if label.block is value.block and is_same_row:
+        return Arrangement.SAME_LINE
+    if is_same_row or label.box.measure_horizontal_overlap(value.box) < -value.line_height:
+        return Arrangement.RIGHT if label.box.left < value.box.left else Arrangement.LEFT
+    return Arrangement.BELOW if label.box.center_y < value.box.center_y else Arrangement.ABOVE
+
+
+def find_usual_arrangement(links: Sequence[Link]) -> Arrangement | None:
+    """Return the arrangement that most links share, if there is one."""
+    counts = Counter(get_arrangement(link.label.span, link.value) for link in links)
+    del counts[Arrangement.SAME_LINE]
+    return next((arrangement for arrangement, count in counts.items() if count > max(counts.total() / 2, 1)), None)
+
+
 def link_values(
-    *, labels: Sequence[Label], values: Sequence[Span], all_labels: Sequence[Label], max_gap_word_count: int
+    *,
+    labels: Sequence[Label],
+    values: Sequence[Span],
+    all_labels: Sequence[Label],
+    calculate_pair_cost: Callable[[Label, Span], float],
 ) -> list[Link]:
     """Pair labels with values, cheapest first, using each once. Any of all_labels can stand between a pair."""
     links = []
     for label in labels:
         for value in values:
-            cost = calculate_cost(label, value, max_gap_word_count)
+            cost = calculate_pair_cost(label, value)
             if cost <= MAX_COST and not is_obstructed(label, value, all_labels):
                 links.append(Link(label, value, cost + (0.3 if label.kind in GENERIC_KINDS else 0)))
     accepted: list[Link] = []
@@ -39,13 +75,44 @@ def link_values(
     return accepted
 
 
-def calculate_cost(label: Label, value: Span, max_gap_word_count: int) -> float:
-    cost = calculate_sentence_cost(label.span, value, max_gap_word_count)
-    # A label that more words follow is part of a sentence, and says nothing about the cells around it.
-    if re.match(r",?\s[a-z]+\s[a-z]+", label.span.following_text) and not label.kind.startswith(("other", "birth")):
+def calculate_date_cost(label: Label, value: Span) -> float:
+    """A place can stand between the label and the date, as in "issued at the port of Manila on"."""
+    return calculate_cost(label, value, max_gap_word_count=7)
+
+
+def calculate_number_cost(label: Label, value: Span) -> float:
+    return calculate_cost(label, value, max_gap_word_count=1)
+
+
+def calculate_phrase_cost(label: Label, value: Span, usual_arrangement: Arrangement | None) -> float:
+    """Any text can be a phrase, so doubt one that is illegible, is part of a label, or breaks the page's pattern."""
+    cost = calculate_cost(label, value, max_gap_word_count=0, max_row_offset=MAX_PHRASE_ROW_OFFSET)
+    if cost == float("inf"):
         return cost
-    layout_cost = min(calculate_row_cost(label.span, value), calculate_column_cost(label.span, value))
+    cost += 4 * max(0.9 - value.confidence, 0)
+    arrangement = get_arrangement(label.span, value)
+    gap = label.span.block.text[label.span.end : value.start]
+    if arrangement != Arrangement.SAME_LINE and usual_arrangement:
+        cost += -ARRANGEMENT_BIAS / 2 if arrangement == usual_arrangement else ARRANGEMENT_BIAS
+    elif arrangement == Arrangement.SAME_LINE and label.kind not in PROSE_KINDS and not re.search("[:\t]", gap):
+        # Without a separator, text in the label's own case is probably its translation.
+        is_distinct = value.text[:2].isupper() or not value.text[:2].isalpha()
+        cost += 0 if is_distinct and not label.span.text.isupper() else 1.5 if gap else MAX_COST
+    return cost
+
+
+def calculate_cost(label: Label, value: Span, max_gap_word_count: int, max_row_offset: float = MAX_ROW_OFFSET) -> float:
+    cost = calculate_sentence_cost(label.span, value, max_gap_word_count)
+    if is_inside_sentence(label):
+        return cost
+    layout_cost = min(calculate_row_cost(label.span, value, max_row_offset), calculate_column_cost(label.span, value))
     return min(cost, layout_cost + (0.4 if label.is_embedded else 0))
+
+
+def is_inside_sentence(label: Label) -> bool:
+    """A label that more words follow says nothing about the cells around it. A decoy may still claim one."""
+    pattern = r" \w" if label.kind in PROSE_KINDS else r",?\s[a-z]+\s[a-z]+"
+    return re.match(pattern, label.span.following_text) is not None and not label.kind.startswith(("other", "birth"))
 
 
 def calculate_sentence_cost(label: Span, value: Span, max_gap_word_count: int) -> float:
@@ -58,11 +125,11 @@ def calculate_sentence_cost(label: Span, value: Span, max_gap_word_count: int) -
     return 0.1 + 0.2 * word_count + (0.6 if "\n" in gap else 0)
 
 
-def calculate_row_cost(label: Span, value: Span) -> float:
+def calculate_row_cost(label: Span, value: Span, max_offset: float) -> float:
     height = max(label.line_height, value.line_height)
     offset = abs(label.box.center_y - value.box.center_y) / height
     gap = -label.box.measure_horizontal_overlap(value.box) / height
-    if offset > MAX_ROW_OFFSET or gap < -0.3 or label.block is value.block:
+    if offset > max_offset or gap < -0.3 or label.block is value.block:
         return float("inf")
     return (0.5 if label.box.left < value.box.left else 1.7) + 1.1 * offset + 0.025 * gap
 

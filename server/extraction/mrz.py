@@ -31,6 +31,10 @@ class MrzDates:
 
 @dataclass(frozen=True)
 class MrzName:
+    """The name is line[start:end]."""
+
+    start: int
+    end: int
     document_code: str
     issuing_state: str
     surnames: list[str]
@@ -93,18 +97,28 @@ def generate_zero_variants(number: str) -> Iterator[str]:
                 yield variant
 
 
-def parse_name(line: str, *, has_prefix: bool, line_length: int) -> MrzName | None:
-    """has_prefix tells whether the document code and the issuing state precede the name, as in all but TD1."""
+def parse_name(line: str, *, nationality: str | None, line_length: int) -> MrzName | None:
+    """nationality is None for TD1, whose name line has no document code and issuing state before the name."""
     letters = line.translate(TO_LETTERS)
-    prefix = letters[:TYPE_AND_STATE_LENGTH] if has_prefix else ""
-    name_field = letters[len(prefix) :].split("<<<")[0]
-    if "<" not in line or not re.fullmatch(r"[A-Z][A-Z<]+", name_field):
+    start = 0 if nationality is None else find_name_start(letters, nationality.translate(TO_LETTERS))
+    # Three fillers before another word are a miscounted pair.
+    match = re.match(r"([A-Z]+(?:<[A-Z]+)*)(?:<{2,3}([A-Z]+(?:<[A-Z]+)*))?", letters[start:])
+    if match is None or "<" not in line:
         return None
-    surnames, _, given_names = name_field.partition("<<")
     return MrzName(
-        document_code=prefix[:1],
-        issuing_state=prefix[2:],
-        surnames=surnames.replace("<", " ").split(),
-        given_names=given_names.replace("<", " ").split(),
-        is_truncated=len(prefix + name_field) >= line_length and not name_field.endswith("<"),
+        start=start,
+        end=start + match.end(),
+        document_code=letters[:start][:1],
+        issuing_state=letters[:start][-3:],
+        surnames=match[1].split("<"),
+        given_names=match[2].split("<") if match[2] else [],
+        is_truncated=start + match.end() >= line_length,
     )
+
+
+def find_name_start(letters: str, nationality: str) -> int:
+    """The issuing state is usually the nationality, which shows where the name starts if OCR dropped a character."""
+    if len(nationality) == 3 and "<" not in nationality and (index := letters.find(nationality, 0, 6)) >= 0:
+        return index + len(nationality)
+    german_prefix = re.match(r"[A-Z][A-Z<]?D<+", letters)
+    return german_prefix.end() if german_prefix else TYPE_AND_STATE_LENGTH

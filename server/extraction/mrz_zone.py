@@ -57,22 +57,26 @@ def find_mrz_zone(page: Page, page_lines: list[Block]) -> MrzZone | None:
     return None
 
 
+def find_number_span(page: Page, line: Block, starts: list[int]) -> Span | None:
+    """Return the number field at the first of starts where its check digit holds, or else at the first."""
+    spans = [Span(page, line, start, start + NUMBER_FIELD_LENGTH) for start in starts if start >= 0]
+    return max(spans, key=lambda span: mrz.parse_number(span.text) is not None, default=None)
+
+
 def read_zone(page: Page, line: Block, dates: mrz.MrzDates, lines: list[Block]) -> MrzZone:
     # In the three-line format (TD1) the dates start the middle line, with the number above and the name below.
     has_three_lines = dates.start <= 1
     line_above = find_adjacent_line(line, lines, -1)
     if has_three_lines:
-        name_line, number_line, number_start = find_adjacent_line(line, lines, 1), line_above, mrz.TYPE_AND_STATE_LENGTH
+        name_line, nationality = find_adjacent_line(line, lines, 1), None
+        number_span = find_number_span(page, line_above, [mrz.TYPE_AND_STATE_LENGTH]) if line_above else None
     else:
-        name_line, number_line, number_start = line_above, line, dates.start - NATIONALITY_LENGTH - NUMBER_FIELD_LENGTH
-    number_span = None
-    if number_line and number_start >= 0:
-        number_span = Span(page, number_line, number_start, number_start + NUMBER_FIELD_LENGTH)
-    name, name_span = None, None
-    if name_line:
-        name = mrz.parse_name(name_line.text, has_prefix=not has_three_lines, line_length=len(line.text))
-        name_start = 0 if has_three_lines else mrz.TYPE_AND_STATE_LENGTH
-        name_span = Span(page, name_line, name_start, len(name_line.text.split("<<<")[0])) if name else None
+        nationality_start = max(dates.start - NATIONALITY_LENGTH, 0)
+        name_line, nationality = line_above, line.text[nationality_start : dates.start]
+        # OCR can add a character before the line, or miscount the fillers of the nationality "D<<".
+        starts = [nationality_start - NUMBER_FIELD_LENGTH, *([0] if "<" in nationality else [])]
+        number_span = find_number_span(page, line, starts)
+    name = mrz.parse_name(name_line.text, nationality=nationality, line_length=len(line.text)) if name_line else None
     return MrzZone(
         birth_date=dates.birth_date,
         expiry_date=dates.expiry_date,
@@ -80,5 +84,5 @@ def read_zone(page: Page, line: Block, dates: mrz.MrzDates, lines: list[Block]) 
         number=mrz.parse_number(number_span.text) if number_span else None,
         number_span=number_span,
         name=name,
-        name_span=name_span,
+        name_span=Span(page, name_line, name.start, name.end) if name_line and name else None,
     )

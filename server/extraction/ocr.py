@@ -16,6 +16,8 @@ THREAD_COUNT = 2
 MODEL_DIRECTORY = files("rapidocr") / "models"
 MODEL_STRIDE = 32
 WIDE_GAP_LINE_HEIGHTS = 1.6
+# The model confuses mathematical symbols with the Greek letters of the same shape.
+SYMBOLS_TO_LETTERS = str.maketrans("∆∑∏", "ΔΣΠ")
 
 
 @dataclass(frozen=True)
@@ -35,6 +37,8 @@ def get_models() -> Models:
         "EngineConfig.onnxruntime.inter_op_num_threads": 1,
         "Det.model_path": str(MODEL_DIRECTORY / "PP-OCRv6_det_small.onnx"),
         "Det.limit_side_len": MODEL_STRIDE,
+        # Below the default, which drops lines that a stamp crosses.
+        "Det.box_thresh": 0.4,
         "Rec.model_path": str(MODEL_DIRECTORY / "PP-OCRv6_rec_small.onnx"),
         # The default pads every line to 320 pixels, which costs time on short lines.
         "Rec.rec_img_shape": [3, 48, 48],
@@ -84,5 +88,5 @@ def recognize_line(image: NDArray, quad: NDArray) -> Block | None:
                 glyphs.append(Glyph("\t", glyphs[-1].box, 1.0))
             elif glyphs and index == 0:
                 glyphs.append(Glyph(" ", glyphs[-1].box, 1.0))
-            glyphs.append(Glyph(character, box, next(confidences)))
+            glyphs.append(Glyph(character.translate(SYMBOLS_TO_LETTERS), box, next(confidences)))
     return Block(tuple(glyphs))

@@ -4,10 +4,12 @@ import re
 from collections.abc import Sequence
 
 from extraction.layout import Block, join_blocks
+from extraction.text import UNREADABLE
 
 # Distances are in line heights.
 MAX_SPACE_WIDTH = 0.55
 MAX_FRAGMENT_GAP = 1.2
+MAX_YEAR_GAP = 2.2
 MAX_LINE_PITCH = 1.9
 MIN_PROSE_WORD_COUNT = 3
 
@@ -31,7 +33,8 @@ def get_separator(line: Block, fragment: Block) -> str | None:
     height = min(last.height, first.height)
     gap = (first.left - last.right) / height
     is_same_row = abs(last.center_y - first.center_y) < 0.35 * height and max(last.height, first.height) < 2 * height
-    if not is_same_row or not -0.5 < gap < MAX_FRAGMENT_GAP:
+    max_gap = MAX_YEAR_GAP if re.fullmatch(r"\d\d|\d{4}", fragment.text) else MAX_FRAGMENT_GAP
+    if not is_same_row or not -0.5 < gap < max_gap:
         return None
     return " " if gap < MAX_SPACE_WIDTH else "\t"
 
@@ -54,6 +57,8 @@ def join_paragraphs(lines: Sequence[Block]) -> list[Block]:
 
 
 def is_unfinished_prose(text: str) -> bool:
+    if UNREADABLE in text:
+        return False
     lower_case_word_count = len(re.findall(r"(?<!\S)[a-z]{2,}\b", text))
     is_long = len(text.split()) >= 7 and lower_case_word_count >= 1
     is_form_row = re.search(r"[a-z.] ?/ ?[A-Z]|[a-z]{3}\.$", text)

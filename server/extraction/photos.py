@@ -9,8 +9,9 @@ from numpy.typing import NDArray
 from PIL import Image
 
 from extraction import straightening
-from extraction.layout import Box, Matrix, Page
+from extraction.layout import Box, Matrix, Page, merge_boxes
 from extraction.ocr import detect_quads, recognize_line
+from extraction.words import read_line
 
 MAX_SOURCE_SIDE = 3000
 SURVEY_SIDE = 800
@@ -19,10 +20,13 @@ SAMPLE_ASPECT_RATIO = 7
 MIN_MRZ_ASPECT_RATIO = 11
 MAX_MRZ_SAMPLE_COUNT = 40
 # Long side in pixels of the straightened image, and of the copy in which lines are detected.
-DATA_PAGE_SIDES = (1400, 1120)
-FULL_PAGE_SIDES = (2000, 1280)
-# How far a document extends above its MRZ, in MRZ widths. An electronic visa is a whole A4 page.
-HEIGHT_ABOVE_MRZ = {"passport": 0.8, "visa": 1.6}
+MAX_IMAGE_SIDE = 2000
+MAX_DETECTION_SIDE = 1280
+DETECTION_SCALE = 0.8
+MRZ_WIDTH_PIXELS = 1130
+# How far a document extends sideways from the centre of its MRZ and upwards, in MRZ widths.
+# An electronic visa is a whole A4 page.
+EXTENTS_AROUND_MRZ = {"passport": (0.66, 0.8), "visa": (0.95, 1.6)}
 
 
 def load_image(path: Path) -> Image.Image:
@@ -35,17 +39,20 @@ def read_photo(*, photo: Image.Image, page_index: int, document_type: str, deadl
     """Return the lines that were recognised before deadline, a time.monotonic value."""
     image = np.ascontiguousarray(np.asarray(photo.convert("RGB"))[:, :, ::-1])
     quads = detect_quads(image, SURVEY_SIDE)
-    mrz_quad = find_mrz_quad(image, quads, deadline) if document_type in HEIGHT_ABOVE_MRZ else None
+    mrz_quad = find_mrz_quad(image, quads, deadline) if document_type in EXTENTS_AROUND_MRZ else None
+    image_side = MAX_IMAGE_SIDE
     if mrz_quad is not None:
-        matrix, area = locate_data_page(mrz_quad, quads, HEIGHT_ABOVE_MRZ[document_type])
+        matrix, area = locate_data_page(mrz_quad, quads, *EXTENTS_AROUND_MRZ[document_type])
+        scale = MRZ_WIDTH_PIXELS / straightening.measure_quad(mrz_quad)[0]
+        image_side = min(image_side, round(scale * max(area.width, area.height)))
     elif parallel_lines := straightening.select_parallel_lines(quads):
         matrix, area = locate_text(image, parallel_lines, quads)
     else:
         return Page(page_index, [], np.eye(3))
-    image_side, detection_side = FULL_PAGE_SIDES if mrz_quad is None else DATA_PAGE_SIDES
     straightened, matrix = straightening.warp_area(image, matrix, area, image_side)
+    detection_side = min(round(DETECTION_SCALE * image_side), MAX_DETECTION_SIDE)
     line_quads = detect_quads(straightened, detection_side) if time.monotonic() < deadline else []
-    lines = [recognize_line(straightened, quad) for quad in line_quads if time.monotonic() < deadline]
+    lines = [read_line(straightened, quad) for quad in line_quads if time.monotonic() < deadline]
     display_matrix = np.diag([1 / photo.width, 1 / photo.height, 1]) @ np.linalg.inv(matrix)
     return Page(page_index, [line for line in lines if line], display_matrix)
 
@@ -54,10 +61,7 @@ def cut_sample(quad: NDArray, position: float) -> NDArray:
     """Return a short part of a line, which is quick to recognise. position runs from 0 (start) to 1 (end)."""
     width, height = straightening.measure_quad(quad)
     length = min(SAMPLE_ASPECT_RATIO * height / width, 1)
-    start = position * (1 - length)
-    top, bottom = quad[1] - quad[0], quad[2] - quad[3]
-    end = start + length
-    return np.array([quad[0] + start * top, quad[0] + end * top, quad[3] + end * bottom, quad[3] + start * bottom])
+    return straightening.cut_quad(quad, position * (1 - length), position * (1 - length) + length)
 
 
 def measure_legibility(image: NDArray, quad: NDArray) -> float:
@@ -85,15 +89,18 @@ def find_mrz_quad(image: NDArray, quads: list[NDArray], deadline: float) -> NDAr
     return None
 
 
-def locate_data_page(mrz_quad: NDArray, quads: list[NDArray], height_above_mrz: float) -> tuple[Matrix, Box]:
+def locate_data_page(
+    mrz_quad: NDArray, quads: list[NDArray], side_extent: float, top_extent: float
+) -> tuple[Matrix, Box]:
     """Return the matrix and area of the page around an MRZ, which leaves out text in the background."""
     matrix = straightening.calculate_rotation(mrz_quad)
     mrz_width = straightening.measure_quad(mrz_quad)[0]
-    bounds = add_margin(straightening.calculate_bounds(quads, matrix))
+    data_page = Box(-0.56 * mrz_width, -0.7 * mrz_width, 0.56 * mrz_width, 0)
+    bounds = merge_boxes([data_page, add_margin(straightening.calculate_bounds(quads, matrix), min_side=0)])
     return matrix, Box(
-        max(bounds.left, -0.62 * mrz_width),
-        max(bounds.top, -height_above_mrz * mrz_width),
-        min(bounds.right, 0.62 * mrz_width),
+        max(bounds.left, -side_extent * mrz_width),
+        max(bounds.top, -top_extent * mrz_width),
+        min(bounds.right, side_extent * mrz_width),
         0.14 * mrz_width,
     )
 
@@ -104,9 +111,11 @@ def locate_text(image: NDArray, lines: list[NDArray], quads: list[NDArray]) -> t
     if is_upside_down(image, [cut_sample(quad, 0.8) for quad in lines[::step][:ORIENTATION_SAMPLE_COUNT]]):
         lines = [straightening.flip_quad(quad) for quad in lines]
     matrix = straightening.calculate_straightening(lines)
-    return matrix, add_margin(straightening.calculate_bounds(quads, matrix))
+    # The survey misses much of a document that is small in the photo, so look well around what it found.
+    return matrix, add_margin(straightening.calculate_bounds(quads, matrix), min_side=0.5 * max(image.shape))
 
 
-def add_margin(box: Box) -> Box:
-    margin = 0.05 * max(box.width, box.height)
+def add_margin(box: Box, min_side: float) -> Box:
+    long_side = max(box.width, box.height)
+    margin = max(0.05 * long_side, (min_side - long_side) / 2)
     return Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin)

@@ -85,7 +85,7 @@ def calculate_straightening(lines: list[NDArray]) -> Matrix:
 
 def calculate_bounds(quads: list[NDArray], matrix: Matrix) -> Box:
     points = transform_points(np.concatenate(quads), matrix)
-    return Box(*points.min(axis=0), *points.max(axis=0))
+    return Box(*points.min(axis=0).tolist(), *points.max(axis=0).tolist())
 
 
 def warp_area(image: NDArray, matrix: Matrix, area: Box, long_side: int) -> tuple[NDArray, Matrix]:
@@ -95,6 +95,12 @@ def warp_area(image: NDArray, matrix: Matrix, area: Box, long_side: int) -> tupl
     size = (round(area.width * scale), round(area.height * scale))
     warped = cv2.warpPerspective(image, complete_matrix, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
     return warped, complete_matrix
+
+
+def cut_quad(quad: NDArray, start: float, end: float) -> NDArray:
+    """Return the part of quad between two fractions of its width."""
+    top, bottom = quad[1] - quad[0], quad[2] - quad[3]
+    return np.array([quad[0] + start * top, quad[0] + end * top, quad[3] + end * bottom, quad[3] + start * bottom])
 
 
 def crop_quad(image: NDArray, quad: NDArray) -> NDArray:

@@ -3,11 +3,15 @@
 import unicodedata
 from functools import cache
 
+# Stands for a word that OCR could not read, and keeps its position.
+UNREADABLE = "\ufffd"
 HOMOGLYPHS = str.maketrans("АВЕІКМНОРСТУХΑΒΕΖΗΙΚΜΝΟΡΤΥΧ", "ABEIKMHOPCTYXABEZHIKMNOPTYX")
 
 
 @cache
 def fold_character(character: str) -> str:
+    if character == "№":
+        return "#"
     if unicodedata.category(character) == "Pd":
         return "-"
     return unicodedata.normalize("NFKD", character)[0].lower()[0]

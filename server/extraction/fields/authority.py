@@ -7,7 +7,7 @@ from extraction.content import PageContent
 from extraction.fields.candidates import TRAVEL_DOCUMENT_TYPES, Candidate, select_candidate, weigh_link
 from extraction.layout import Span
 from extraction.result import ExtractedField
-from extraction.text import collapse_whitespace, compact_text, is_latin
+from extraction.text import UNREADABLE, collapse_whitespace, compact_text, is_latin
 from extraction.vocabulary import contains_word, load_vocabulary
 
 TRAVEL_LABEL_WEIGHTS = {"authority": 1.0, "issued_by": 1.0, "authority_place": 0.9, "issue_place": 0.9}
@@ -47,21 +47,24 @@ def format_authority(text: str) -> str:
 def find_labelled(page: PageContent, weights: dict[str, float]) -> Iterator[Candidate]:
     for link in page.get_links(*weights):
         value = link.value
+        has_translation = " / " in value.text
         is_prose = link.label.is_embedded and link.label.span.block is value.block
-        if is_prose or value.text[0].islower():
+        if is_prose or (value.text[0].islower() and not has_translation):
             sentence = Span(value.page, value.block, value.start, len(value.block.text))
             names = [name for name in find_proper_names(sentence) if name.start - value.start <= len("the ")]
             if names and get_category(names[0].text):
                 yield Candidate(format_authority(names[0].text), names[0], weigh_link(link, weights[link.label.kind]))
         elif len(compact_text(value.text)) >= 3 and link.cost < 2.6:
+            value = select_language(value)
             text = " ".join(line.text for line in (value, *find_continuation(page, value)))
-            yield Candidate(format_authority(select_language(text)), value, weigh_link(link, weights[link.label.kind]))
+            yield Candidate(format_authority(text), value, weigh_link(link, weights[link.label.kind]))
 
 
-def select_language(text: str) -> str:
-    """Of "A / B", where both are names of the organisation, return the first in Latin script."""
-    parts = [part for part in text.split(" / ") if is_latin(part) and get_category(part)]
-    return parts[0] if parts else text
+def select_language(value: Span) -> Span:
+    """Of a name in two languages, "A / B", return the more legible one in Latin script."""
+    parts = [value.slice_text(*match.span()) for match in re.finditer(r"(?:^|(?<= / )).+?(?= / |$)", value.text)]
+    latin_parts = [part for part in parts if is_latin(part.text) and UNREADABLE not in part.text]
+    return max(latin_parts, key=lambda part: round(part.confidence, 1), default=value)
 
 
 def find_continuation(page: PageContent, line: Span) -> list[Span]:
@@ -150,6 +153,9 @@ def join_heading(page: PageContent, name: Span) -> str:
     """Complete a heading that wraps before or after a connector, as in "Directorate General" "of Shipping"."""
     connectors = load_vocabulary("organisations")["connectors"]
     line = collapse_whitespace(name.text + name.following_text)
+    # The place completes the name of a local office, as in "Shipping Master, Mumbai".
+    if re.fullmatch(r", [A-Z]\w+\.?", name.following_text) and not name.preceding_text:
+        return line
     for block in page.blocks:
         is_next_line = 0.5 < (block.box.center_y - name.box.center_y) / name.line_height < 1.7
         is_joined = line.split()[-1].lower() in connectors or block.text.split()[0].lower() in connectors

@@ -24,10 +24,16 @@ class Candidate:
     value: str
     span: Span
     weight: float
+    # Set where only a part of span decides the value.
+    partial_confidence: float | None = None
+
+    @property
+    def ocr_confidence(self) -> float:
+        return self.partial_confidence or self.span.confidence
 
     @property
     def confidence(self) -> float:
-        return min(self.weight, 1) * self.span.confidence
+        return min(self.weight, 1) * self.ocr_confidence
 
 
 def weigh_link(link: Link, kind_weight: float) -> float:
@@ -49,12 +55,12 @@ def select_candidate(candidates: Iterable[Candidate]) -> ExtractedField | None:
     if not ranking:
         return None
     best = max(ranking[0], key=lambda candidate: candidate.confidence)
-    if len(ranking[0]) == 1 and best.span.confidence < MIN_OCR_CONFIDENCE:
+    if len(ranking[0]) == 1 and best.ocr_confidence < MIN_OCR_CONFIDENCE:
         return None
     has_rival = len(ranking) > 1 and score_group(ranking[0]) - score_group(ranking[1]) < RIVAL_MARGIN
     return build_field(best.value, best.span, min(best.confidence, UNCERTAIN_CONFIDENCE if has_rival else 1))
 
 
 def score_group(group: list[Candidate]) -> float:
-    best_score = max(candidate.weight + 0.3 * candidate.span.confidence for candidate in group)
+    best_score = max(candidate.weight + 0.3 * candidate.ocr_confidence for candidate in group)
     return best_score + (0.04 if len(group) > 1 else 0)

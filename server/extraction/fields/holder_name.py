@@ -19,10 +19,13 @@ from extraction.layout import Span, merge_boxes
 from extraction.mrz import TO_LETTERS, MrzName
 from extraction.mrz_zone import MrzZone
 from extraction.result import ExtractedField
-from extraction.text import collapse_whitespace, compact_text, fold_text, is_latin
+from extraction.text import UNREADABLE, collapse_whitespace, compact_text, fold_text, is_latin
 from extraction.vocabulary import compile_word_list, contains_word, load_vocabulary
 
 NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?,?")
+# The MRZ spells Ä, Å, Ö and Ü as AE, AA, OE and UE.
+TRANSLITERATED_VOWEL = r"([AOU])[AE]"
+MIN_MRZ_LETTER_CONFIDENCE = 0.65
 MAX_WORD_COUNT = 7
 MIN_LEGIBLE_CONFIDENCE = 0.8
 # How far below a cue such as "certify that" the name can be, in line heights.
@@ -38,7 +41,10 @@ def select_holder_name(pages: Sequence[PageContent], zone: MrzZone | None, docum
         words = zone.name.given_names + zone.name.surnames
         if all(word.lower() in compact_text(printed.value) for word in words):
             return printed
-    return verify_mrz_name(pages, zone.name, zone.name_span)
+    verified = verify_mrz_name(pages, zone.name, zone.name_span)
+    # Labels on a data page are tiny, so a printed name can lack the part whose label was unreadable.
+    is_complete = printed and len(printed.value.split()) == len(zone.name.given_names + zone.name.surnames)
+    return verified or (replace(printed, confidence=UNCERTAIN_CONFIDENCE) if printed and is_complete else None)
 
 
 def verify_mrz_name(pages: Sequence[PageContent], name: MrzName, span: Span) -> ExtractedField | None:
@@ -56,29 +62,39 @@ def verify_mrz_name(pages: Sequence[PageContent], name: MrzName, span: Span) -> 
         start = span.text.translate(TO_LETTERS).index(word)
         word_span = span.slice_text(start, start + len(word))
         is_cut = name.is_truncated and word == last_word
-        if word in printed_text and not is_cut:
+        if (word in printed_text or re.sub(TRANSLITERATED_VOWEL, r"\1", word) in printed_text) and not is_cut:
             words.append(word)
             confidences.append(0.98)
-        elif printed := find_printed_spelling(word, word_span, printed_words, is_cut):
-            words.append(printed.text.upper())
-            confidences.append(0.75 * printed.confidence)
+        elif corrected := correct_mrz_word(word, word_span, printed_words, is_cut):
+            words.append(corrected)
+            confidences.append(UNCERTAIN_CONFIDENCE)
+        elif set(word) <= set("KC") and word_span.confidence < 0.9:
+            continue  # These are fillers that were read as letters.
+        elif any(
+            glyph.confidence < MIN_MRZ_LETTER_CONFIDENCE for glyph in word_span.glyphs if glyph.character not in "O0I1"
+        ):
+            return None
         else:
             words.append(word)
             confidences.append(min(0.85 * word_span.confidence, UNCERTAIN_CONFIDENCE if is_cut else 1))
-    return build_field(" ".join(words), span, min(confidences))
+    return build_field(" ".join(words), span, min(confidences)) if words else None
 
 
-def find_printed_spelling(word: str, word_span: Span, printed_words: list[Span], is_cut: bool) -> Span | None:
-    """Return the printed word that completes word, or that differs by one letter and is more legible."""
+def correct_mrz_word(word: str, word_span: Span, printed_words: list[Span], is_cut: bool) -> str | None:
+    """Complete or correct word from a similar printed word. An accented one is spelt differently in the MRZ."""
     for printed in printed_words:
         text = printed.text.upper()
         if not text.isascii() or printed.confidence < MIN_LEGIBLE_CONFIDENCE:
             continue
         if is_cut and len(word) > 1 and text.startswith(word):
-            return printed
-        is_more_legible = printed.confidence > max(word_span.confidence, 0.95) and word_span.confidence < 0.97
+            return text
+        if len(word) == len(text) and Levenshtein.distance(word, text) <= min(len(word) // 4, 2):
+            glyph_pairs = zip(word_span.glyphs, printed.glyphs, strict=True)
+            glyphs = (other if other.confidence > glyph.confidence + 0.1 else glyph for glyph, other in glyph_pairs)
+            return "".join(glyph.character for glyph in glyphs).upper().translate(TO_LETTERS)
+        is_more_legible = printed.confidence > 0.97 > word_span.confidence
         if len(word) > 3 and Levenshtein.distance(word, text) == 1 and is_more_legible:
-            return printed
+            return text
     return None
 
 
@@ -123,12 +139,19 @@ def find_latin_name(page: PageContent, value: Span) -> Span | None:
     start = value.text.rfind("/") + 1 if not contains_word(value.text, "names", "honorifics") else 0
     start += len(value.text[start:]) - len(value.text[start:].lstrip())
     name = cut_name(value.slice_text(start, len(value.text)))
-    if name and name.confidence >= 0.93:
+    if name and measure_latin_legibility(name) >= 0.93:
         return name
-    neighbours = [phrase for phrase in find_phrases_below(page, value, 1.6) if page.get_link(phrase) is None]
+    neighbours = [phrase for phrase in find_phrases_below(page, value, 1.9) if page.get_link(phrase) is None]
     neighbours += [phrase for phrase in page.phrases if phrase.block is value.block and phrase.start > value.end][:1]
-    names = [found for found in (name, *map(cut_name, neighbours)) if found]
-    return max(names, key=lambda found: found.confidence + (0.05 if found is name else 0), default=None)
+    names = [found for found in map(cut_name, neighbours) if found and found.text.isupper() == value.text.isupper()]
+    return max([name, *names] if name else names, key=measure_latin_legibility, default=None)
+
+
+def measure_latin_legibility(name: Span) -> float:
+    """OCR reads Cyrillic as the Latin letters of similar shape, and is sometimes sure of them."""
+    is_beside_unreadable = UNREADABLE in name.preceding_text[-2:] + name.following_text[:2]
+    has_only_lookalikes = re.fullmatch(r"[ABCEHIKMNOPTWXY\s]+", name.text) is not None
+    return name.confidence - 0.08 * has_only_lookalikes - 0.2 * is_beside_unreadable
 
 
 def find_phrases_below(page: PageContent, span: Span, max_distance: float) -> list[Span]:
@@ -180,11 +203,11 @@ def find_names(page: PageContent) -> Iterator[Candidate]:
 
 def find_name_after_cue(page: PageContent, cue: Span) -> Span | None:
     rest = re.match(r"[\s:,._]*([^\t]*)", cue.following_text)
-    if rest and rest[1]:
+    if rest and rest[1] and "\n" not in cue.following_text[: rest.start(1)]:
         name = cut_name(Span(cue.page, cue.block, cue.end + rest.start(1), cue.end + rest.end(1)))
         if name and name.confidence >= MIN_LEGIBLE_CONFIDENCE:
             return cut_at_paragraph_end(name)
-    if re.match(r" [a-z]", cue.following_text) and len(cue.following_text.split("\n")[0].split()) > 4:
+    if len(cue.following_text.split("\n")[0].split()) > 3:
         return None
     line_start = cue.preceding_text.rfind("\n") + 1
     for phrase in find_phrases_below(page, Span(cue.page, cue.block, line_start, cue.end), MAX_CUE_DISTANCE):

@@ -19,12 +19,14 @@ from extraction.layout import Span
 from extraction.mrz_zone import MrzZone
 from extraction.result import ExtractedField
 from extraction.text import collapse_whitespace, compact_text, replace_homoglyphs
+from extraction.vocabulary import load_vocabulary
 
-COMMON_WEIGHTS = {"document_number": 0.92, "bare_number": 0.88, "reference_number": 0.55}
+TRAVEL_WEIGHTS = {"document_number": 0.95, "bare_number": 0.9}
+COMMON_WEIGHTS = {**TRAVEL_WEIGHTS, "reference_number": 0.75, "registration_number": 0.55}
 CERTIFICATE_WEIGHTS = {**COMMON_WEIGHTS, "certificate_number": 1.0}
 LABEL_WEIGHTS = {
-    "passport": {**COMMON_WEIGHTS, "passport_number": 1.0, "reference_number": 0},
-    "visa": {**COMMON_WEIGHTS, "visa_number": 1.0, "reference_number": 0},
+    "passport": {**TRAVEL_WEIGHTS, "passport_number": 1.0},
+    "visa": {**TRAVEL_WEIGHTS, "visa_number": 1.0},
     "seaman_book": {**COMMON_WEIGHTS, "book_number": 1.0, "certificate_number": 0.7},
     "coc": {**CERTIFICATE_WEIGHTS, "competency_number": 1.0, "licence_number": 0.85, "endorsement_number": 0.5},
     "coe": {**COMMON_WEIGHTS, "endorsement_number": 1.0, "certificate_number": 0.55, "licence_number": 0.5},
@@ -64,7 +66,19 @@ def find_labelled_numbers(pages: Sequence[PageContent], weights: dict[str, float
                 weight -= 0.3
             if len(compact_text(link.value.text)) < 5:
                 weight -= 0.35
+            # Of two numbers with equal labels, the document's own is printed first.
+            weight -= 0.06 * link.value.region.y + 0.1 * link.value.page.index
             yield Candidate(clean_number(link.value.text), link.value, weight)
+        yield from find_title_numbers(page)
+
+
+def find_title_numbers(page: PageContent) -> Iterator[Candidate]:
+    """Yield a number that stands beside the word for the document in its title, without a label."""
+    for span in page.numbers:
+        words = (span.preceding_text + span.following_text).split()
+        is_title = any(word in load_vocabulary("labels")["titles"] for word in map(compact_text, words))
+        if is_title and len(words) <= 3 and page.get_link(span) is None and len(re.findall(r"\d", span.text)) > 4:
+            yield Candidate(clean_number(span.text), span, 0.6)
 
 
 def get_printed_numbers(pages: Sequence[PageContent]) -> list[tuple[str, Span]]:

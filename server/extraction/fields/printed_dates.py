@@ -8,7 +8,7 @@ from datetime import date
 from extraction.content import PageContent
 from extraction.dates import DateMatch
 from extraction.fields.candidates import weigh_link
-from extraction.layout import Span
+from extraction.layout import Span, combine_confidences
 from extraction.mrz_zone import MrzZone
 from extraction.text import fold_text
 from extraction.vocabulary import compile_word_list, contains_word
@@ -33,6 +33,7 @@ class PrintedDate:
     role: str
     weight: float
     is_guess: bool
+    ocr_confidence: float
 
 
 def collect_dates(pages: Sequence[PageContent], zone: MrzZone | None, document_type: str) -> list[PrintedDate]:
@@ -46,8 +47,12 @@ def collect_dates(pages: Sequence[PageContent], zone: MrzZone | None, document_t
             role, weight = get_role(page, span)
             if zone and zone.birth_date and f"{value:%y%m%d}" == f"{zone.birth_date:%y%m%d}":
                 role = "birth_date"
+            # On the page with the MRZ, these two can only be misread labels.
+            elif page.mrz and role in ("birth_date", "extended_date"):
+                role = UNLABELLED
             weight -= calculate_context_penalty(page, span, document_type)
-            dates.append(PrintedDate(value, span, role, weight, is_guess))
+            confidence = combine_confidences(span.block.glyphs[span.start + index] for index in match.digit_indexes)
+            dates.append(PrintedDate(value, span, role, weight, is_guess, confidence))
     return assign_range_roles(dates)
 
 
@@ -74,7 +79,7 @@ def resolve_date(
 def get_role(page: PageContent, span: Span) -> tuple[str, float]:
     link = page.get_link(span)
     has_place = re.search(r"(?:^|[\t\n])[A-Z][A-Za-z .,]{2,30}, ?$", span.preceding_text)
-    if has_place and (link is None or link.cost > 1.5):
+    if has_place and (link is None or (link.cost > 1.5 and link.label.kind != "birth_date")):
         return PLACE_AND_DATE, 1
     if link is None:
         return UNLABELLED, 1
@@ -112,7 +117,7 @@ def calculate_context_penalty(page: PageContent, span: Span, document_type: str)
     ]
     if in_clause:
         nearest = max(in_clause, key=lambda link: link.value.start)
-        return 0.15 if nearest.label.kind in foreign_kinds else 0
+        return 0.3 if nearest.label.kind in foreign_kinds else 0
     # In a form, the dates of a document stand beside or below its number.
     above = [link for link in number_links if link.value.box.top < span.box.center_y]
     preceding = max(above, key=lambda link: link.value.box.top, default=None)

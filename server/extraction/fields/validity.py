@@ -24,7 +24,7 @@ ISSUE_WEIGHTS = {
     "issue_place": 0.92,
     PLACE_AND_DATE: 0.88,
     "valid_from": 0.85,
-    "bare_date": 0.76,
+    "bare_date": 0.8,
     "examination_date": 0.7,
 }
 EXPIRY_WEIGHTS = {"expiry_date": 1.0, "validity": 0.92, "range_end": 0.88}
@@ -57,7 +57,7 @@ def select_validity(pages: Sequence[PageContent], zone: MrzZone | None, document
 
 
 def build_candidate(found: PrintedDate, role_weight: float) -> Candidate:
-    return Candidate(found.value.isoformat(), found.span, role_weight + found.weight - 1)
+    return Candidate(found.value.isoformat(), found.span, role_weight + found.weight - 1, found.ocr_confidence)
 
 
 def flag_guess(field: ExtractedField | None, dates: list[PrintedDate]) -> ExtractedField | None:
@@ -97,6 +97,7 @@ def select_expiry(dates: list[PrintedDate], zone: MrzZone | None) -> ExtractedFi
 def select_issue(dates: list[PrintedDate], expiry: ExtractedField | None, document_type: str) -> ExtractedField | None:
     expiry_date = date.fromisoformat(expiry.value) if expiry else None
     is_travel_document = document_type in TRAVEL_DOCUMENT_TYPES
+    first_page_index = min((found.span.page.index for found in dates), default=0)
     candidates = []
     for found in dates:
         if expiry_date and found.value >= expiry_date:
@@ -111,7 +112,9 @@ def select_issue(dates: list[PrintedDate], expiry: ExtractedField | None, docume
             weight = max(weight, 0.85 if is_supported else 0.65) if is_plausible else 0
         elif found.role == UNLABELLED and is_supported:
             weight = 0.62
-        candidates.append(build_candidate(found, weight + (0.05 if is_supported and weight else 0)))
+        # A later page also has the dates of entries, such as an extension or a voyage.
+        weight -= 0.15 if found.span.page.index > first_page_index else 0
+        candidates.append(build_candidate(found, weight + (0.05 if is_supported and weight > 0 else 0)))
     return select_candidate(candidates)
 
 
@@ -120,7 +123,10 @@ def select_extension(
 ) -> ExtractedField | None:
     """Return the latest extension. Below a heading about extension, a plain "valid until" is one too."""
     headings = [
-        block for page in pages for block in page.blocks if contains_word(block.text, "dates", "extension_headings")
+        block
+        for page in pages
+        for block in page.blocks
+        if page.mrz is None and contains_word(block.text, "dates", "extension_headings")
     ]
 
     def is_extension(found: PrintedDate) -> bool:
@@ -133,8 +139,8 @@ def select_extension(
     latest = max(extensions, key=lambda found: found.value, default=None)
     if latest is None:
         return None
-    is_legible = latest.span.confidence >= MIN_OCR_CONFIDENCE
-    confidence = 0.95 * latest.weight * latest.span.confidence if is_legible else UNCERTAIN_CONFIDENCE
+    is_legible = latest.ocr_confidence >= MIN_OCR_CONFIDENCE
+    confidence = 0.95 * latest.weight * latest.ocr_confidence if is_legible else UNCERTAIN_CONFIDENCE
     return build_field(latest.value.isoformat(), latest.span, confidence)
 
 
