@@ -51,6 +51,11 @@ class RetryLaterError(ApiError):
         self.wait = math.ceil(retry_after_seconds)
 
 
+def escape_surrogates(text: str) -> str:
+    """An error can quote its input, and JSON input can hold a lone surrogate, which UTF-8 cannot encode."""
+    return text.encode(errors="backslashreplace").decode()
+
+
 def iterate_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, exceptions.ErrorDetail]]:
     """Yield (dotted field path, error) for each leaf of a DRF validation detail."""
     if isinstance(detail, dict):
@@ -60,7 +65,7 @@ def iterate_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tu
         for index, value in enumerate(detail):
             yield from iterate_field_errors(value, path if isinstance(value, str) else (*path, str(index)))
     else:
-        yield ".".join(path), detail
+        yield escape_surrogates(".".join(path)), exceptions.ErrorDetail(escape_surrogates(detail), detail.code)
 
 
 def build_error_body(error: exceptions.APIException) -> dict[str, Any]:

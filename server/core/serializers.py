@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -26,6 +27,16 @@ class CamelCaseSerializer(serializers.Serializer):
 
 class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer):
     pass
+
+
+class TimestampField(serializers.DateTimeField):
+    """DRF lets the OverflowError of a time without an offset, outside years 1 to 9999 in UTC, become a 500."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class FieldErrorSerializer(CamelCaseSerializer):

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from core.limits import MAX_NAME_LENGTH
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, TimestampField
 from crew_forms.models import FormAssignment
 from crew_forms.template_fields import MAX_FIELD_COUNT, AnswerField, TemplateFieldSerializer
 
@@ -85,6 +85,6 @@ class FormDraftSerializer(CamelCaseSerializer):
 
 
 class FormSubmitSerializer(FormDraftSerializer):
-    signed_at = serializers.DateTimeField(
+    signed_at = TimestampField(
         required=False, allow_null=True, help_text="When the user tapped Submit, by the phone's clock."
     )

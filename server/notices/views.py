@@ -1,12 +1,13 @@
 from uuid import UUID
 
 from drf_spectacular.utils import OpenApiParameter, extend_schema
-from rest_framework.pagination import CursorPagination
+from rest_framework.pagination import Cursor, CursorPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.access import CrewView
 from accounts.flags import Flag
+from core.serializers import TimestampField
 from notices.serializers import NoticePageSerializer, NoticeSerializer
 from notices.services import count_unread_notices, get_visible_notices, mark_notice_read
 from sync.idempotency import idempotent
@@ -15,6 +16,13 @@ from sync.idempotency import idempotent
 class NoticePagination(CursorPagination):
     ordering = ("-published_at", "id")
     page_size = 20
+
+    def decode_cursor(self, request: Request) -> Cursor | None:
+        """DRF passes the cursor's position to the database unchecked."""
+        cursor = super().decode_cursor(request)
+        if cursor and cursor.position is not None:
+            TimestampField().run_validation(cursor.position)
+        return cursor
 
 
 class NoticeListView(CrewView):
