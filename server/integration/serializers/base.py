@@ -9,7 +9,7 @@ from rest_framework.fields import empty
 
 from accounts.models import User
 from core.limits import MAX_NAME_LENGTH
-from core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from core.serializers import CamelCaseModelSerializer, CamelCaseSerializer, TimestampField
 from integration.records import rename_error_fields, replace_values
 
 
@@ -29,6 +29,11 @@ class ReferenceField(serializers.SlugRelatedField):
 
 class ValuesSerializer(CamelCaseModelSerializer):
     """Null is the same as an omitted field, which takes the model's default."""
+
+    serializer_field_mapping = {
+        **CamelCaseModelSerializer.serializer_field_mapping,
+        models.DateTimeField: TimestampField,
+    }
 
     def build_standard_field(self, field_name: str, model_field: models.Field) -> Any:
         field_class, options = super().build_standard_field(field_name, model_field)

@@ -48,8 +48,10 @@ class UserSerializer(RecordSerializer):
 
     def replace_record(self, record: User, values: dict[str, Any]) -> None:
         profile_values = values.pop("profile")
+        # A crew write locks the profile, then needs the user's row to commit; the same order avoids a deadlock.
+        stored_profile = CrewProfile.objects.select_for_update().filter(user_id=record.id).first()
         replace_values(record, values, save=lambda: save_user(user=record))
-        record.profile = CrewProfile.objects.select_for_update().get(user=record)
+        record.profile = stored_profile or CrewProfile.objects.get(user=record)
         replace_values(record.profile, profile_values)
 
 

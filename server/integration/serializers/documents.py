@@ -46,7 +46,7 @@ class DocumentValuesSerializer(ValuesSerializer):
         if is_html_input(data):
             data = {name: value or None for name, value in data.items()}
         elif isinstance(data, str):
-            data = serializers.JSONField(binary=True).to_internal_value(data)
+            data = serializers.JSONField(binary=True).run_validation(data)
         return super().to_internal_value(data)
 
 
