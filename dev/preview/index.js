@@ -1,0 +1,23 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../src/App';
+import { openScreen } from '../../src/lib/routes';
+import { createAppContext } from '../../src/runtime/createAppContext';
+import { createPreviewDevice } from './device';
+
+const apiUrl = window.seabagApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+const context = createAppContext({ device: createPreviewDevice(), apiUrl });
+const navigationRef = createNavigationContainerRef();
+
+// For the browser console and the screenshot tool.
+window.seabag = {
+  context,
+  getScope: () => context.session.store.getState().scope,
+  openScreen(name, params) {
+    const { featureFlags } = window.seabag.getScope().accountStore.getState().user;
+    openScreen(navigationRef, { name, params, featureFlags });
+  },
+};
+
+registerRootComponent(() => <App context={context} navigationRef={navigationRef} />);

@@ -1,0 +1,74 @@
+import { getBaseUrl } from '../api/client';
+import { calculateBackoffMs } from '../lib/backoff';
+import { EVENTS_PATH } from '../services/session';
+
+const RECONNECT_BACKOFF = { baseMs: 2000, maxMs: 300_000 };
+// A connection that lasted this long resets the backoff, so one that drops at once is not reopened in a tight loop.
+const STABLE_CONNECTION_MS = 60_000;
+const UNAUTHORISED_CLOSE_CODE = 4401;
+// Every open phone gets a company-wide event at once, so each waits a random part of this before it refreshes.
+export const COMPANY_EVENT_SPREAD_MS = 15_000;
+
+/** Calls onChange when the server may hold something new. The app works without the socket. */
+export function createEventSocket({ apiUrl, createWebSocket, getToken, onChange }) {
+  const url = getBaseUrl(apiUrl).replace(/^http/, 'ws') + EVENTS_PATH;
+  let socket = null;
+  let failureCount = 0;
+  let reconnectTimer = null;
+  let spreadTimer = null;
+
+  function handleMessage({ type, scope }) {
+    if (type === 'changed' && scope === 'company') {
+      spreadTimer ??= setTimeout(() => {
+        spreadTimer = null;
+        onChange();
+      }, Math.random() * COMPANY_EVENT_SPREAD_MS);
+    } else if (type === 'changed' || type === 'ready') {
+      // On 'ready', a change may have happened between the last refresh and the subscription.
+      onChange();
+    }
+  }
+
+  function connect() {
+    const connectedAt = Date.now();
+    const newSocket = createWebSocket(url);
+    socket = newSocket;
+    newSocket.onopen = async () => {
+      try {
+        newSocket.send(JSON.stringify({ token: await getToken() }));
+      } catch {
+        newSocket.close();
+      }
+    };
+    newSocket.onmessage = ({ data }) => socket === newSocket && handleMessage(JSON.parse(data));
+    // A close event follows every error.
+    newSocket.onerror = () => {};
+    newSocket.onclose = ({ code }) => {
+      if (socket !== newSocket) {
+        return;
+      }
+      failureCount = Date.now() - connectedAt > STABLE_CONNECTION_MS ? 1 : failureCount + 1;
+      reconnectTimer = setTimeout(connect, calculateBackoffMs(failureCount, RECONNECT_BACKOFF));
+      if (code === UNAUTHORISED_CLOSE_CODE) {
+        onChange();
+      }
+    };
+  }
+
+  return {
+    open() {
+      if (!socket) {
+        connect();
+      }
+    },
+
+    close() {
+      const closingSocket = socket;
+      socket = null;
+      closingSocket?.close();
+      clearTimeout(reconnectTimer);
+      clearTimeout(spreadTimer);
+      spreadTimer = null;
+    },
+  };
+}

@@ -1,0 +1,11 @@
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['Payslip'][]>} */
+export function fetchPayslips(api, config) {
+  return api.get('/payslips', config);
+}
+
+/** @returns {Promise<Schemas['FinanceItem'][]>} */
+export function fetchFinanceItems(api, config) {
+  return api.get('/finance', config);
+}
