@@ -76,9 +76,9 @@ def is_caption(label: Label) -> bool:
         return True
     if label.kind in GENERIC_KINDS and re.search(r"[\w.] $", label.span.preceding_text):
         return False
-    if label.kind == "authority" and re.fullmatch(
-        r"[A-Z]+ [A-Z]{2}|\w+ [A-Z][a-z]", label.span.text + following_text[:3]
-    ):
+    # "Seafarer Medical Certificate" and "AUTORIDAD MARÍTIMA" are headings.
+    is_heading = re.fullmatch(r"[A-Z]+ [A-Z]{2}|\w+(?: [A-Z][a-z]|['’][sS] )", label.span.text + following_text[:3])
+    if is_heading and label.kind in ("authority", "holder_role"):
         return False
     is_one_word = label.span.text.isalpha()
     return not (is_one_word and (label.is_embedded or re.match(r" (?:[a-z]{2}|OF\b)", following_text)))

@@ -10,7 +10,7 @@ from babel.dates import get_month_names
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
-from extraction.text import compact_text, fold_text
+from extraction.text import UNREADABLE, compact_text, fold_text
 from extraction.vocabulary import load_vocabulary
 
 MIN_YEAR, MAX_YEAR = 1900, 2099
@@ -25,7 +25,8 @@ GAP = r"[\s.,/'’\"»”-]{0,4}"
 MONTH_WORD = r"(?:0[ck]t|n0[vp]|[^\W\d_])[^\W\d_]{0,11}"
 SLASH = r"[.-]?\s?/\s?"
 # OCR returns arbitrary characters for the half of a bilingual month that is not in Latin script.
-BILINGUAL_MONTH = rf"(?:(?:[^\s/]{{1,9}}|[^/\d\n]{{1,9}}){SLASH})?{MONTH_WORD}(?:{SLASH}\d?{MONTH_WORD}){{0,2}}"
+LOCAL_MONTH = r"(?:[^\s/]{1,9}|[^/\d\n]{1,9}|\d\d? 月)"
+BILINGUAL_MONTH = rf"(?:{LOCAL_MONTH}{SLASH}|{UNREADABLE} )?{MONTH_WORD}(?:{SLASH}\d?{MONTH_WORD}){{0,2}}"
 BILINGUAL_MONTH_WITHOUT_SLASH = rf"{MONTH_WORD} {MONTH_WORD}"
 NUMERIC_START = r"(?<![\d/])(?<!\d\.)"
 NUMERIC_END = r"(?!/\w|\.\d)"
@@ -40,6 +41,7 @@ PATTERNS = [
         rf"{NUMERIC_START}{FULL_YEAR}\s?[./年-]\s?(?P<month>\d\d?)\s?[./月-]\s?{DAY}(?!\d){NUMERIC_END}",
         rf"{NUMERIC_START}{DAY}\s?(?P<separator>[./-])\s?(?P<month>\d\d?)\s?(?P=separator)\s?{YEAR}{NUMERIC_END}",
         rf"{NUMERIC_START}(?P<day>\d\d)(?P<separator>[ .,]) ?(?P<month>\d\d)[ .,]{{1,2}}{FULL_YEAR}",
+        r"^(?P<day>\d\d)(?P<separator> )(?P<month>\d\d) (?P<year>\d\d)$",
     )
 ]
 
@@ -101,7 +103,7 @@ def parse_month(text: str) -> int | None:
     """Of a bilingual month the last readable name counts, since English or French is printed second."""
     if text.isdecimal():
         return int(text)
-    if "/" not in text and " " in text:
+    if "/" not in text and " " in text and UNREADABLE not in text:
         first, second = (parse_month_word(word.replace("0", "o")) for word in text.split())
         return first if first == second else None
     numbers = (parse_month_word(compact_text(part).replace("0", "o")) for part in reversed(text.split("/")))

@@ -19,6 +19,8 @@ MIN_FUZZY_LENGTH = 7
 MIN_SIMILARITY = 72
 CONFIDENT_GLYPH_THRESHOLD = 0.8
 MASK = "\0"
+# OCR reads the № of Cyrillic text as N, Ne or Ng.
+NUMBER_SIGN_PATTERN = re.compile(r"№|(?<=[A-Za-z] )#|\bN[°º]|\bN[eg]?(?= [A-Z]{0,4}[ -]?\d{3})|\bN[eg](?=\d)")
 HEAD_WORD = rf"(?:[^\W\d_]++|{UNREADABLE})[ .,'&]{{0,3}}"
 HEAD_PATTERN = rf"(?<![^\W\d_])(?:(?:{HEAD_WORD}){{1,5}}/ ?|(?:{UNREADABLE} )+)$"
 
@@ -80,7 +82,9 @@ def find_labels(block_span: Span, masked_text: str) -> list[Label]:
 
 def match_exactly(text: str, compact: str, indexes: list[int]) -> Iterator[LabelMatch]:
     """indexes holds the position in text of each character of compact."""
-    for sign in re.finditer(r"№|(?<=[A-Za-z] )#|\bN[°º]|\bN[eg]?(?= [A-Z]{1,4}[ -]?\d)|\bN[eg](?= ?\d)", text):
+    for sign in NUMBER_SIGN_PATTERN.finditer(text):
+        yield LabelMatch(*sign.span(), "bare_number", 1)
+    for sign in re.finditer(r"\bN(?=\d{3})", text) if UNREADABLE in text else ():
         yield LabelMatch(*sign.span(), "bare_number", 1)
     for label, kind in get_label_kinds().items():
         for found in re.finditer(label, compact) if label in compact else ():
@@ -114,10 +118,10 @@ def is_misreading(span: Span, label: str, kind: str) -> bool:
     # Without its word for "number", a label is only the title of the document.
     if kind.endswith("_number") and not re.search(r"\bn[o0ru]|n[o0]\b|numb", fold_text(span.text)):
         return False
-    if Levenshtein.distance(label.replace("rn", "m"), text) <= 1:
-        return True
-    is_confident = all(glyph.confidence >= CONFIDENT_GLYPH_THRESHOLD for glyph in span.glyphs)
-    return not is_confident and len(label) >= MIN_UNDELIMITED_LENGTH and fuzz.ratio(label, text) >= MIN_SIMILARITY
+    error_count = Levenshtein.distance(label.replace("rn", "m"), text)
+    doubtful_count = sum(glyph.confidence < CONFIDENT_GLYPH_THRESHOLD for glyph in span.glyphs)
+    is_similar = len(label) >= MIN_UNDELIMITED_LENGTH and fuzz.ratio(label, text) >= MIN_SIMILARITY
+    return error_count <= 1 or (is_similar and error_count <= 1 + 2 * doubtful_count)
 
 
 def is_word_boundary(text: str, index: int) -> bool:
@@ -162,7 +166,7 @@ def merge_kinds(first: str, second: str, gap: str) -> str | None:
             (generic == "bare_number" and specific.endswith("_number"))
             or (generic == "bare_date" and specific.endswith("_date"))
             or (generic in ("validity", "range_end") and specific in ("expiry_date", "extended_date"))
-            or (generic == "holder_name" and specific in ("surname", "given_name") and "/" in gap)
+            or (generic == "holder_name" and specific in ("surname", "given_name", "middle_name") and "/" in gap)
         ):
             return specific
     return None

@@ -7,7 +7,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
-from itertools import combinations, cycle
+from itertools import cycle
 
 from extraction.dates import build_date
 from extraction.text import fold_text, replace_homoglyphs
@@ -72,7 +72,7 @@ def parse_dates(line: str) -> MrzDates | None:
 def parse_number(field: str) -> str | None:
     """Return the number in a field of 9 characters and a check digit, or None if the check digit fails.
 
-    Only O and 0 are exchanged to satisfy the check digit: with more freedom, a wrong number would pass by chance.
+    Only O is replaced, by 0, to satisfy the check digit: with more freedom, a wrong number would pass by chance.
     """
     if len(field) != NUMBER_LENGTH + 1:
         return None
@@ -87,14 +87,10 @@ def is_valid_number(number: str, check_character: str) -> bool:
 
 
 def generate_zero_variants(number: str) -> Iterator[str]:
-    """Yield number with zeros only, then with the letter O in the two positions that hold a series."""
+    """Yield number with each O read as 0, and then with O kept in the two positions that hold a series."""
     digits = number.replace("O", "0")
-    indexes = [index for index in (0, 1) if digits[index] == "0"]
-    for count in range(len(indexes) + 1):
-        for chosen in combinations(indexes, count):
-            variant = "".join("O" if index in chosen else character for index, character in enumerate(digits))
-            if not re.match(r"\dO", variant):
-                yield variant
+    for series_length in range(3):
+        yield number[:series_length] + digits[series_length:]
 
 
 def parse_name(line: str, *, nationality: str | None, line_length: int) -> MrzName | None:

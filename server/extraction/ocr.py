@@ -1,8 +1,10 @@
 """The two OCR models: one detects text lines in a BGR image, and the other recognises one line."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
+from typing import Any
 
 import cv2
 import numpy as np
@@ -22,8 +24,10 @@ SYMBOLS_TO_LETTERS = str.maketrans("∆∑∏", "ΔΣΠ")
 
 @dataclass(frozen=True)
 class Models:
-    detector: RapidOCR
-    recognizer: RapidOCR
+    """The type of a RapidOCR result depends on the steps that are enabled, which its annotations cannot express."""
+
+    detector: Callable[[NDArray], Any]
+    recognizer: Callable[[NDArray], Any]
 
 
 @cache

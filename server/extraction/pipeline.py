@@ -3,15 +3,16 @@
 import time
 from collections.abc import Iterator, Sequence
 from contextlib import closing
+from dataclasses import replace
 from pathlib import Path
 
 import pypdfium2 as pdfium
 
 from extraction import pdf, photos
 from extraction.content import PageContent, analyze_page
-from extraction.fields.candidates import TRAVEL_DOCUMENT_TYPES
+from extraction.fields.candidates import TRAVEL_DOCUMENT_TYPES, UNCERTAIN_CONFIDENCE
 from extraction.result import ExtractionResult
-from extraction.selection import select_fields
+from extraction.selection import is_other_document, select_fields
 
 MAX_PAGE_COUNT = 5
 # Line detection cannot be interrupted, so none starts in this last part of the timeout.
@@ -28,8 +29,12 @@ def extract_fields(*, paths: Sequence[Path], document_type: str, timeout_seconds
     for page in read_pages(paths, document_type, deadline):
         pages.append(page)
         result = select_fields(pages, document_type)
-        if is_final(result, document_type):
-            break
+        if is_final(result, document_type) and not is_other_document(page, document_type):
+            return result
+    if result.expiry_date and time.monotonic() >= deadline:
+        # A page that was not read can hold an extension.
+        confidence = min(result.expiry_date.confidence, UNCERTAIN_CONFIDENCE)
+        return replace(result, expiry_date=replace(result.expiry_date, confidence=confidence))
     return result
 
 

@@ -11,7 +11,7 @@ from extraction.result import ExtractionResult
 
 
 def select_fields(pages: Sequence[PageContent], document_type: str) -> ExtractionResult:
-    pages = [page for page in pages if not is_other_document(page, document_type)]
+    pages = [page for page in pages if not is_other_document(page, document_type)] or pages
     zone = next((page.mrz for page in pages if page.mrz), None)
     validity = select_validity(pages, zone, document_type)
     holder_name = select_holder_name(pages, zone, document_type)

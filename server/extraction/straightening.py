@@ -3,6 +3,8 @@
 A quad is a 4×2 array of corners, clockwise from the top left of the text.
 """
 
+import math
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
@@ -80,7 +82,8 @@ def calculate_straightening(lines: list[NDArray]) -> Matrix:
     terms = np.vstack([np.column_stack([weights, weights * centers_y / extent]), [0, 0.05]])
     shear, keystone = np.linalg.lstsq(terms, np.append(weights * slopes, 0), rcond=None)[0]
     keystone = np.clip(keystone, -MAX_KEYSTONE, MAX_KEYSTONE)
-    return np.array([[1, 0, 0], [-shear, 1, 0], [keystone / extent, 0, 1]]) @ rotation
+    correction: Matrix = np.array([[1, 0, 0], [-shear, 1, 0], [keystone / extent, 0, 1]])
+    return correction @ rotation
 
 
 def calculate_bounds(quads: list[NDArray], matrix: Matrix) -> Box:
@@ -92,7 +95,7 @@ def warp_area(image: NDArray, matrix: Matrix, area: Box, long_side: int) -> tupl
     """Return area of the image transformed by matrix, scaled to long_side pixels, and the complete matrix."""
     scale = long_side / max(area.width, area.height)
     complete_matrix = np.array([[scale, 0, -area.left * scale], [0, scale, -area.top * scale], [0, 0, 1]]) @ matrix
-    size = (round(area.width * scale), round(area.height * scale))
+    size = (math.ceil(area.width * scale), math.ceil(area.height * scale))
     warped = cv2.warpPerspective(image, complete_matrix, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
     return warped, complete_matrix
 

@@ -26,6 +26,7 @@ WORD_PADDING = 0.14
 MIN_UNREAD_WIDTH = 1.2
 MIN_UNREAD_INK_FRACTION = 0.55
 MIN_WORD_CONFIDENCE = 0.75
+MIN_RETAINED_FRACTION = 0.65
 MAX_WORD_COUNT = 16
 
 
@@ -46,8 +47,21 @@ def read_line(image: NDArray, quad: NDArray) -> Block | None:
         for is_readable, run in groupby(words, key=lambda word: word[1] is not None or is_narrow(word[0], height))
         for part in read_run(image, quad, list(run), is_readable)
     ]
+    reread_line = restore_slashes(reduce(join_parts, parts), line)
     # A line that is only blurred loses text here, and keeps its first reading.
-    return max(reduce(join_parts, parts), line, key=count_legible_characters)
+    is_blurred = count_legible_characters(reread_line) < MIN_RETAINED_FRACTION * count_legible_characters(line)
+    return line if is_blurred else reread_line
+
+
+def restore_slashes(reread_line: Block, first_line: Block) -> Block:
+    """At the start of a part, a slash is read as I."""
+    slashes = [glyph.box for glyph in first_line.glyphs if glyph.character == "/"]
+
+    def is_slash(glyph: Glyph) -> bool:
+        distances = (abs(slash.center_x - glyph.box.center_x) / slash.height for slash in slashes)
+        return glyph.character in "I1l|" and min(distances, default=1) < WORD_PADDING * 1.5
+
+    return Block(tuple(replace(glyph, character="/") if is_slash(glyph) else glyph for glyph in reread_line.glyphs))
 
 
 def count_legible_characters(line: Block) -> int:

@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 
 from extraction.content import PageContent
 from extraction.fields.candidates import TRAVEL_DOCUMENT_TYPES, Candidate, select_candidate, weigh_link
+from extraction.fields.neighbours import find_continuation
 from extraction.layout import Span
 from extraction.result import ExtractedField
 from extraction.text import UNREADABLE, collapse_whitespace, compact_text, is_latin
@@ -15,7 +16,7 @@ CERTIFICATE_LABEL_WEIGHTS = {"authority": 1.1, "issued_by": 1.05, "facility": 0.
 STATE_DOCUMENT_WEIGHTS = {"administrations": 0.92, "ministries": 0.75, "facilities": 0.5}
 FACILITY_DOCUMENT_WEIGHTS = {"administrations": 0.88, "ministries": 0.65, "facilities": 0.92}
 STATE_DOCUMENT_TYPES = ("coc", "coe", "seaman_book", "visa")
-MIN_UNLABELLED_CONFIDENCE = 0.78
+MIN_UNLABELLED_CONFIDENCE = 0.85
 
 
 def select_authority(
@@ -26,6 +27,7 @@ def select_authority(
         candidates = [found for page in data_pages for found in find_labelled(page, TRAVEL_LABEL_WEIGHTS)]
         if not candidates and document_type == "passport":
             candidates = [found for page in data_pages for found in find_beside_dates(page, holder_name)]
+            candidates += [found for page in data_pages for found in find_passport_issuers(page)]
         if candidates or document_type == "passport":
             return select_candidate(candidates)
     weights = dict(CERTIFICATE_LABEL_WEIGHTS)
@@ -39,8 +41,10 @@ def select_authority(
 
 
 def format_authority(text: str) -> str:
-    """Remove an article, a bracketed abbreviation and the full stop of a sentence."""
-    text = re.sub(r"^[Tt]he |^THE | ?\([^)]*\)?$", "", collapse_whitespace(text))
+    """Remove an article, the title of its head, a bracketed abbreviation and the full stop of a sentence."""
+    text = re.sub(r"(?i)^(?:the |kepala |head of (?:the )?)| ?\([^)]*\)?$", "", collapse_whitespace(text))
+    # On a passport, the next numbered label can follow on the same line.
+    text = re.sub(r"(?<=[A-Z.]{2}) \d\d?\.? \w[a-z].*", "", text)
     return re.sub(r"(?<=\w{4})\.$", "", text).strip(" ,;-")
 
 
@@ -56,7 +60,11 @@ def find_labelled(page: PageContent, weights: dict[str, float]) -> Iterator[Cand
                 yield Candidate(format_authority(names[0].text), names[0], weigh_link(link, weights[link.label.kind]))
         elif len(compact_text(value.text)) >= 3 and link.cost < 2.6:
             value = select_language(value)
-            text = " ".join(line.text for line in (value, *find_continuation(page, value)))
+            # A second line that names an organisation too is the translation of the first.
+            rest = [
+                line for line in find_continuation(page, value) if not all(map(get_category, (value.text, line.text)))
+            ]
+            text = " ".join(line.text for line in (value, *rest))
             yield Candidate(format_authority(text), value, weigh_link(link, weights[link.label.kind]))
 
 
@@ -67,26 +75,21 @@ def select_language(value: Span) -> Span:
     return max(latin_parts, key=lambda part: round(part.confidence, 1), default=value)
 
 
-def find_continuation(page: PageContent, line: Span) -> list[Span]:
-    """Return the second line of a value that wraps: directly below, aligned, in the same size and case."""
-    return [
-        phrase
-        for phrase in page.phrases
-        if 0.5 < (phrase.box.center_y - line.box.center_y) / line.line_height < 1.35
-        and abs(phrase.box.left - line.box.left) < line.line_height
-        and 0.8 < phrase.line_height / line.line_height < 1.25
-        and phrase.text.isupper() == line.text.isupper()
-        and phrase.confidence > 0.9
-        and phrase.text == phrase.block.text
-        and page.get_link(phrase) is None
-        and not (get_category(phrase.text) and get_category(line.text))
-    ][:1]
+def find_passport_issuers(page: PageContent) -> Iterator[Candidate]:
+    # The holder's employer can be a ministry too, but is printed with the name, above the dates.
+    top = min((span.box.top - span.line_height for span in page.dates), default=float("inf"))
+    for phrase in page.phrases:
+        if phrase.box.center_y > top and contains_word(phrase.text, "organisations", "passport_issuers"):
+            text = " ".join(line.text for line in (phrase, *find_continuation(page, phrase)))
+            yield Candidate(format_authority(text), phrase, 0.75)
 
 
 def find_beside_dates(page: PageContent, holder_name: ExtractedField | None) -> Iterator[Candidate]:
     """On a passport with unreadable labels, the authority is the only text in capitals level with the last dates."""
-    dates = sorted(page.dates, key=lambda span: page.dates[span].interpretations[0])[-2:]
-    if page.mrz is None or len(dates) < 2:
+    if page.mrz is None or len(page.dates) < 2:
+        return
+    dates = sorted(page.dates, key=lambda span: span.box.top)[-2:]
+    if any(page.mrz.birth_date in page.dates[span].interpretations for span in dates):
         return
     top, left = min(span.box.top for span in dates), min(span.box.left for span in dates)
     name_words = holder_name.value.upper().split() if holder_name else []

@@ -19,7 +19,7 @@ from extraction.layout import Span
 from extraction.mrz_zone import MrzZone
 from extraction.result import ExtractedField
 from extraction.text import collapse_whitespace, compact_text, replace_homoglyphs
-from extraction.vocabulary import load_vocabulary
+from extraction.vocabulary import contains_word
 
 TRAVEL_WEIGHTS = {"document_number": 0.95, "bare_number": 0.9}
 COMMON_WEIGHTS = {**TRAVEL_WEIGHTS, "reference_number": 0.75, "registration_number": 0.55}
@@ -73,12 +73,22 @@ def find_labelled_numbers(pages: Sequence[PageContent], weights: dict[str, float
 
 
 def find_title_numbers(page: PageContent) -> Iterator[Candidate]:
-    """Yield a number that stands beside the word for the document in its title, without a label."""
+    """Yield a number without a label that is in the document's title or alone below it.
+
+    A serial number of the blank form is unlabelled too, but stands in the margin.
+    """
+    titles = [
+        block for block in page.blocks if contains_word(block.text, "labels", "titles") and len(block.text.split()) <= 8
+    ]
     for span in page.numbers:
-        words = (span.preceding_text + span.following_text).split()
-        is_title = any(word in load_vocabulary("labels")["titles"] for word in map(compact_text, words))
-        if is_title and len(words) <= 3 and page.get_link(span) is None and len(re.findall(r"\d", span.text)) > 4:
-            yield Candidate(clean_number(span.text), span, 0.6)
+        other_word_count = len(re.findall(r"\w{2,}", span.preceding_text + span.following_text))
+        if page.get_link(span) or len(re.findall(r"\d", span.text)) < 5 or other_word_count > 3:
+            continue
+        for title in titles:
+            is_below = other_word_count == 0 and 0 < (span.box.center_y - title.box.center_y) / title.line_height < 3.5
+            if title.block is span.block or is_below:
+                yield Candidate(clean_number(span.text), span, 0.6)
+                break
 
 
 def get_printed_numbers(pages: Sequence[PageContent]) -> list[tuple[str, Span]]:

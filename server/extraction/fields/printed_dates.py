@@ -8,6 +8,7 @@ from datetime import date
 from extraction.content import PageContent
 from extraction.dates import DateMatch
 from extraction.fields.candidates import weigh_link
+from extraction.fields.date_subjects import calculate_subject_penalty, get_clause_start
 from extraction.layout import Span, combine_confidences
 from extraction.mrz_zone import MrzZone
 from extraction.text import fold_text
@@ -15,13 +16,6 @@ from extraction.vocabulary import compile_word_list, contains_word
 
 UNLABELLED = "unlabelled"
 PLACE_AND_DATE = "place_and_date"
-# Kinds of number that name another document, whose dates may follow in the same sentence or row.
-FOREIGN_NUMBER_KINDS = {"passport_number", "book_number", "competency_number", "licence_number", "other_number"}
-OWN_NUMBER_KINDS = {
-    "passport": {"passport_number"},
-    "seaman_book": {"book_number"},
-    "coc": {"competency_number", "licence_number"},
-}
 
 
 @dataclass(frozen=True)
@@ -50,7 +44,7 @@ def collect_dates(pages: Sequence[PageContent], zone: MrzZone | None, document_t
             # On the page with the MRZ, these two can only be misread labels.
             elif page.mrz and role in ("birth_date", "extended_date"):
                 role = UNLABELLED
-            weight -= calculate_context_penalty(page, span, document_type)
+            weight -= calculate_subject_penalty(page, span, document_type)
             confidence = combine_confidences(span.block.glyphs[span.start + index] for index in match.digit_indexes)
             dates.append(PrintedDate(value, span, role, weight, is_guess, confidence))
     return assign_range_roles(dates)
@@ -97,31 +91,6 @@ def get_role(page: PageContent, span: Span) -> tuple[str, float]:
             if kind in ("other_date", "extended_date") or (kind == "birth_date" and link.label.kind == "bare_date"):
                 return kind, 1
     return link.label.kind, weigh_link(link, 1)
-
-
-def get_clause_start(span: Span) -> int:
-    return max((match.end() for match in re.finditer(r"[a-z\d]{4}\.\s(?=[A-Z])|;", span.preceding_text)), default=0)
-
-
-def calculate_context_penalty(page: PageContent, span: Span, document_type: str) -> float:
-    """Penalise a date that closely follows the number of another document, such as the holder's passport."""
-    foreign_kinds = FOREIGN_NUMBER_KINDS - OWN_NUMBER_KINDS.get(document_type, set())
-    if document_type == "coe":
-        foreign_kinds |= {"certificate_number"}
-    number_links = [link for link in page.links if link.label.kind.endswith("_number")]
-    clause_start = get_clause_start(span)
-    in_clause = [
-        link
-        for link in number_links
-        if link.value.block is span.block and clause_start <= link.value.start < span.start
-    ]
-    if in_clause:
-        nearest = max(in_clause, key=lambda link: link.value.start)
-        return 0.3 if nearest.label.kind in foreign_kinds else 0
-    # In a form, the dates of a document stand beside or below its number.
-    above = [link for link in number_links if link.value.box.top < span.box.center_y]
-    preceding = max(above, key=lambda link: link.value.box.top, default=None)
-    return 0.07 if preceding and preceding.label.kind in foreign_kinds - {"other_number"} else 0
 
 
 def assign_range_roles(dates: list[PrintedDate]) -> list[PrintedDate]:

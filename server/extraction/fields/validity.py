@@ -7,6 +7,7 @@ from datetime import date
 from extraction.content import PageContent
 from extraction.fields.candidates import (
     MIN_OCR_CONFIDENCE,
+    MIN_WEIGHT,
     TRAVEL_DOCUMENT_TYPES,
     UNCERTAIN_CONFIDENCE,
     VERIFIED_CONFIDENCE,
@@ -135,7 +136,11 @@ def select_extension(
         )
         return found.role == "extended_date" or (is_below_heading and found.role in EXPIRY_WEIGHTS)
 
-    extensions = [found for found in dates if is_extension(found) and found.value.isoformat() > get_value(expiry)]
+    extensions = [
+        found
+        for found in dates
+        if is_extension(found) and found.weight >= MIN_WEIGHT and found.value.isoformat() > get_value(expiry)
+    ]
     latest = max(extensions, key=lambda found: found.value, default=None)
     if latest is None:
         return None
