@@ -6,6 +6,7 @@ import { createStandInDevice } from '../device';
 import { createFiles, createKeyValueStore } from '../device/storage';
 import { datePicker } from './datePicker';
 import { media } from './media';
+import { createPreviewSharing } from './sharing';
 import { signature } from './signature';
 
 function createBackend(name) {
@@ -26,16 +27,18 @@ export function createPreviewDevice() {
     device.appState.simulateChange(document.hidden ? 'background' : 'active'),
   );
 
+  const files = createFiles(createBackend('files'), {
+    readTemporaryFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    createUri: (bytes, path) =>
+      URL.createObjectURL(new Blob([bytes], { type: path.endsWith('.pdf') ? 'application/pdf' : '' })),
+    createFile: (...args) => new File(...args),
+  });
+
   return {
     ...device,
     createId: () => crypto.randomUUID(),
     datePicker,
-    files: createFiles(createBackend('files'), {
-      readTemporaryFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
-      createUri: (bytes, path) =>
-        URL.createObjectURL(new Blob([bytes], { type: path.endsWith('.pdf') ? 'application/pdf' : '' })),
-      createFile: (...args) => new File(...args),
-    }),
+    files,
     keyValueStore: createKeyValueStore(createBackend('values')),
     locale: {
       getLanguageCodes: () => navigator.languages.map((tag) => tag.split('-')[0]),
@@ -43,6 +46,7 @@ export function createPreviewDevice() {
     },
     media,
     secureStore: createKeyValueStore(createBackend('secrets')),
+    sharing: createPreviewSharing(files),
     signature,
     system: {
       getAppVersion: () => version,

@@ -10,6 +10,8 @@ import { createUserScope } from './userScope';
 
 const MISSING_TOKEN_REASON = 'session_expired';
 
+const logCopyRemovalFailure = (error) => console.warn(`Shared copies were not deleted: ${error.message}`);
+
 /**
  * Signs in and out. The store holds { status: 'loading' | 'signedOut' | 'signedIn', scope, endReason }, where
  * endReason is the error code with which the server ended the last session.
@@ -49,6 +51,7 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
     for (const userId of await listStoredUserIds(files)) {
       await files.remove(getUserDirectories(userId).downloads);
     }
+    await device.sharing.removeAllCopies().catch(logCopyRemovalFailure);
     // Without the account the credential is never used, and the next launch removes it.
     await storedCredential.remove().catch(() => {});
   }
@@ -91,6 +94,7 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
       ]);
       if (account && credential !== null) {
         await openScope(account, credential);
+        await device.sharing.removeExpiredCopies().catch(logCopyRemovalFailure);
         return;
       }
       // The iOS keychain survives a reinstall, and Android's keys do not survive a restore: one half is no session.
