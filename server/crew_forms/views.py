@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import BaseRenderer, JSONRenderer
@@ -55,7 +55,8 @@ class FormSignatureView(CrewView):
         return JSONRenderer(), JSONRenderer.media_type
 
     @extend_schema(responses={(200, "image/png"): OpenApiTypes.BINARY})
-    def get(self, request: Request, id: UUID, key: str) -> FileResponse:
+    def get(self, request: Request, id: UUID, key: str) -> HttpResponse:
         """The image of a signature answer."""
         signature = get_signature(form=self.user.form_assignments.get(pk=id), key=key)
-        return FileResponse(signature.file.open(), content_type="image/png")
+        with signature.file.open() as file:
+            return HttpResponse(file.read(), content_type="image/png")

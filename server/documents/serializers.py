@@ -1,4 +1,3 @@
-from pathlib import PurePosixPath
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -68,7 +67,7 @@ class DocumentSerializer(CamelCaseSerializer):
     created_at = serializers.DateTimeField()
 
     def get_file_keys(self, document: Document) -> list[str]:
-        return [PurePosixPath(file_key).name for file_key in document.file_keys]
+        return [file_key.rpartition("/")[2] for file_key in document.file_keys]
 
     @extend_schema_field(ReadingsSerializer(allow_null=True))
     def get_readings(self, document: Document) -> dict[str, Any] | None:

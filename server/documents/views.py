@@ -5,12 +5,13 @@ from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.parsers import JSONParser, MultiPartParser
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.access import CrewView
 from accounts.flags import Flag
+from core.parsers import DepthCheckedJsonParser
 from core.serializers import validate_input
 from documents import services
 from documents.preparation import JPEG_MIME, PDF_MIME, prepare_files
@@ -25,7 +26,7 @@ class DocumentsView(CrewView):
 
 
 class DocumentListView(DocumentsView):
-    parser_classes = [MultiPartParser, JSONParser]
+    parser_classes = [MultiPartParser, DepthCheckedJsonParser]
 
     @extend_schema(responses=DocumentSerializer(many=True))
     def get(self, request: Request) -> Response:
