@@ -1,0 +1,110 @@
+import { selectActiveAssignments } from './assignments';
+import { addMonths, countDaysBetween } from './dates';
+import { isCurrentDocument } from './expiry';
+import { markSupersededRecords, normalizeTitle } from './health';
+
+const PASSPORT_MARGIN_MONTH_COUNT = 6;
+const TIMELINE_PADDING_MONTH_COUNT = 2;
+const NEVER = '9999-12-31';
+
+// Crew hold one of each of these at a time. Documents of any other type differ by title.
+const SINGULAR_DOCUMENT_TYPES = ['passport', 'seaman_book', 'coc', 'medical', 'stcw_basic'];
+
+const getEarlierDate = (first, second) => (first < second ? first : second);
+const getLaterDate = (first, second) => (first > second ? first : second);
+const getLastValidDate = (document) => document.extracted.expiryDate ?? NEVER;
+
+function getDocumentKindKey({ id, type, title }) {
+  return SINGULAR_DOCUMENT_TYPES.includes(type) ? type : `${type}:${normalizeTitle(title) || id}`;
+}
+
+/** Of the current documents of one kind, and of a document and its renewal, keeps the one that lasts longest. */
+function selectLongestValidDocuments(documents) {
+  const coveredKeys = new Set();
+  return documents
+    .filter(isCurrentDocument)
+    .sort((first, second) => getLastValidDate(second).localeCompare(getLastValidDate(first)))
+    .filter((document) => {
+      const isCovered = coveredKeys.has(getDocumentKindKey(document)) || coveredKeys.has(document.id);
+      coveredKeys.add(getDocumentKindKey(document)).add(document.replacesId);
+      return !isCovered;
+    });
+}
+
+/** Returns what must last the contract, soonest expiry first, as { id, expiryDate, document or healthRecord }. */
+export function listCredentials({ documents, healthRecords }) {
+  return [
+    ...selectLongestValidDocuments(documents).map((document) => ({
+      id: document.id,
+      expiryDate: document.extracted.expiryDate,
+      document,
+    })),
+    ...markSupersededRecords(healthRecords)
+      .filter(({ isSuperseded, isFit }) => !isSuperseded && isFit !== false)
+      .map((healthRecord) => ({ id: healthRecord.id, expiryDate: healthRecord.validUntil, healthRecord })),
+  ].sort((first, second) => (first.expiryDate ?? NEVER).localeCompare(second.expiryDate ?? NEVER));
+}
+
+export function selectContracts(assignments) {
+  return selectActiveAssignments(assignments).filter(({ plannedSignOff }) => plannedSignOff);
+}
+
+/** A contract that has overrun its plan ends today at the earliest. */
+function getEndDate(contract, today) {
+  return getLaterDate(contract.plannedSignOff, today);
+}
+
+/** Returns the last date on which the credential must be valid. */
+export function getRequiredDate({ document }, contract, today) {
+  return addMonths(getEndDate(contract, today), document?.type === 'passport' ? PASSPORT_MARGIN_MONTH_COUNT : 0);
+}
+
+/** Little can be renewed at sea, so the deadline is the day of joining while that is ahead. It is never past. */
+function getRenewalDeadline(expiryDate, contract, today) {
+  const isJoiningAhead = contract.status !== 'onboard' && contract.plannedJoin >= today;
+  if (expiryDate < today) {
+    return isJoiningAhead ? contract.plannedJoin : today;
+  }
+  return getEarlierDate(expiryDate, isJoiningAhead ? contract.plannedJoin : getEndDate(contract, today));
+}
+
+function getWarningKind(expiryDate, contract, today) {
+  if (expiryDate < today) {
+    return 'expired';
+  }
+  return expiryDate < getEndDate(contract, today) ? 'beforeSignOff' : 'passportMargin';
+}
+
+/** Returns null if the credential lasts the contract. kind is 'expired', 'beforeSignOff' or 'passportMargin'. */
+export function getContractWarning(credential, contract, today) {
+  const { expiryDate } = credential;
+  if (!expiryDate || expiryDate >= getRequiredDate(credential, contract, today)) {
+    return null;
+  }
+  return {
+    kind: getWarningKind(expiryDate, contract, today),
+    renewBy: getRenewalDeadline(expiryDate, contract, today),
+    vesselName: contract.vesselName,
+    assignmentId: contract.id,
+  };
+}
+
+/** Returns, by document or health record id, the warning for the first contract that the record does not last. */
+export function buildContractWarnings({ assignments, documents, healthRecords, today }) {
+  const contracts = selectContracts(assignments);
+  return Object.fromEntries(
+    listCredentials({ documents, healthRecords })
+      .map((credential) => [
+        credential.id,
+        contracts.map((contract) => getContractWarning(credential, contract, today)).find(Boolean),
+      ])
+      .filter(([, warning]) => warning),
+  );
+}
+
+/** Returns a function from a date, or null for no expiry, to its position on the contract's timeline, from 0 to 1. */
+export function createTimelineScale(contract, today) {
+  const endDate = addMonths(getEndDate(contract, today), PASSPORT_MARGIN_MONTH_COUNT + TIMELINE_PADDING_MONTH_COUNT);
+  const dayCount = countDaysBetween(today, endDate);
+  return (date) => (date ? Math.min(1, Math.max(0, countDaysBetween(today, date) / dayCount)) : 1);
+}

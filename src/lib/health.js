@@ -1,0 +1,50 @@
+import { getExpiry } from './expiry';
+
+/** Titles that differ only in case or spacing name the same thing. */
+export function normalizeTitle(title) {
+  return (title ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+function getSeriesKey({ id, kind, title }) {
+  if (kind === 'medical_exam') {
+    return kind;
+  }
+  // Two vaccinations without a title may be against different diseases.
+  return `${kind}:${normalizeTitle(title) || (kind === 'vaccination' ? id : '')}`;
+}
+
+/** Returns the records newest first, each with isSuperseded: a newer record of the same kind and title exists. */
+export function markSupersededRecords(healthRecords) {
+  const seenKeys = new Set();
+  return [...healthRecords]
+    .sort((first, second) => second.date.localeCompare(first.date))
+    .map((record) => {
+      const isSuperseded = seenKeys.has(getSeriesKey(record));
+      seenKeys.add(getSeriesKey(record));
+      return { ...record, isSuperseded };
+    });
+}
+
+/** Returns 'unfit', 'expired', 'expiring' or 'valid'. */
+export function getHealthState({ isFit, validUntil }, today) {
+  return isFit === false ? 'unfit' : getExpiry(validUntil, today).state;
+}
+
+const getIssueDate = (document) => document.extracted.issueDate ?? document.createdAt.slice(0, 10);
+
+/**
+ * The status comes from record, the newest medical_exam, or else from document, the newest verified medical document.
+ * upload is a newer medical document that the office has not verified. Each may be undefined.
+ */
+export function selectMedicalCertificate({ healthRecords, documents }) {
+  const record = markSupersededRecords(healthRecords).find(({ kind }) => kind === 'medical_exam');
+  const medicalDocuments = documents
+    .filter(({ type, archivedAt }) => type === 'medical' && !archivedAt)
+    .sort((first, second) => getIssueDate(second).localeCompare(getIssueDate(first)));
+  const document = record ? undefined : medicalDocuments.find(({ status }) => status === 'verified');
+  const sourceDate = record?.date ?? (document ? getIssueDate(document) : '');
+  const upload = medicalDocuments.find(
+    (candidate) => !['verified', 'rejected'].includes(candidate.status) && getIssueDate(candidate) >= sourceDate,
+  );
+  return { record, document, upload };
+}
