@@ -1,3 +1,4 @@
+import { createBackgroundTask } from './backgroundTask';
 import { createEmitter } from './emitter';
 import { createLocation } from './location';
 import { createNotifications } from './notifications';
@@ -29,6 +30,7 @@ function createNetwork(createWebSocket) {
 export function createStandInDevice({ createWebSocket }) {
   return {
     appState: createAppState(),
+    backgroundTask: createBackgroundTask(),
     haptics: { signalSuccess() {}, signalFailure() {} },
     location: createLocation(),
     network: createNetwork(createWebSocket),

@@ -3,6 +3,7 @@ import { createI18n, resolveLanguage } from '../i18n';
 import { pingServer } from '../services/session';
 import { createCalendar } from './calendar';
 import { createConnectivity } from './connectivity';
+import { createNotificationPermission } from './notifications/permission';
 import { createSession } from './session';
 import { createSettings } from './settings';
 
@@ -13,6 +14,7 @@ export function createAppContext({ device, apiUrl }) {
   const connectivity = createConnectivity({ ...device, sendPing: () => pingServer(createApi({})) });
   const session = createSession({ device, apiUrl, createApi, connectivity });
   const i18n = createI18n(getLanguage());
+  const notificationPermission = createNotificationPermission(device);
   let startup;
 
   function createApi(options) {
@@ -31,7 +33,7 @@ export function createAppContext({ device, apiUrl }) {
   async function runStartup() {
     calendar.start();
     connectivity.start();
-    await settings.load();
+    await Promise.all([settings.load(), notificationPermission.start()]);
     await session.restore();
   }
 
@@ -42,6 +44,7 @@ export function createAppContext({ device, apiUrl }) {
     connectivity,
     session,
     i18n,
+    notificationPermission,
 
     /** Reads from disk and waits for no request. Later calls return the same promise. */
     start: () => (startup ??= runStartup()),
@@ -50,6 +53,7 @@ export function createAppContext({ device, apiUrl }) {
       await startup;
       calendar.stop();
       connectivity.stop();
+      notificationPermission.stop();
       await session.stop();
     },
   };
