@@ -1,7 +1,12 @@
 import { getWallTime, MINUTE_MS } from './dates';
 
 // Older Android releases know only the former name of a renamed zone.
-const FORMER_ZONE_NAMES = { 'Europe/Kyiv': 'Europe/Kiev' };
+const FORMER_ZONE_NAMES = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
 
 const formattersByZone = new Map();
 

@@ -1,0 +1,27 @@
+export const SHIP_OFFSET_STEP_MINUTES = 30;
+export const MIN_SHIP_OFFSET_MINUTES = -12 * 60;
+export const MAX_SHIP_OFFSET_MINUTES = 14 * 60;
+
+export function roundShipOffset(offsetMinutes) {
+  return Math.round(offsetMinutes / SHIP_OFFSET_STEP_MINUTES) * SHIP_OFFSET_STEP_MINUTES;
+}
+
+/** The stored value. It records each assignment's status, so that only a later completion raises the offer to clear. */
+export function createShipTime(offsetMinutes, assignments = []) {
+  return { offsetMinutes, assignmentStatuses: Object.fromEntries(assignments.map(({ id, status }) => [id, status])) };
+}
+
+/** hasJoiningFlag matters because the assignments leave the phone with that flag, 14 days after the last completion. */
+export function shouldOfferClearing({ shipTime, assignments = [], hasJoiningFlag }) {
+  if (!shipTime) {
+    return false;
+  }
+  const { assignmentStatuses } = shipTime;
+  if (!hasJoiningFlag) {
+    return Object.values(assignmentStatuses).includes('onboard');
+  }
+  return (
+    !assignments.some(({ status }) => status === 'onboard') &&
+    assignments.some(({ id, status }) => status === 'completed' && assignmentStatuses[id] !== 'completed')
+  );
+}
