@@ -6,13 +6,10 @@ from rest_framework import serializers
 from core.naming import convert_to_camel_case
 
 
+# Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase. Only declared fields are
+# renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD would need the camelCase name:
+# use validate, or a field's validators, instead. A docstring here would describe every subclass in the OpenAPI file.
 class CamelCaseSerializer(serializers.Serializer):
-    """Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-    Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-    would need the camelCase name: use validate, or a field's validators, instead.
-    """
-
     def get_fields(self) -> dict[str, Any]:
         renamed_fields = {}
         for name, field in super().get_fields().items():
