@@ -2482,11 +2482,6 @@ components:
   schemas:
     AssignedTemplate:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         title:
           type: string
@@ -2499,11 +2494,6 @@ components:
       - title
     AssignedTemplateRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         title:
           type: string
@@ -2517,11 +2507,6 @@ components:
       - title
     Assignment:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -2607,11 +2592,6 @@ components:
       - vesselType
     AssignmentUpdate:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -2627,11 +2607,6 @@ components:
       - text
     AvailabilityRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         availableFrom:
           type: string
@@ -2681,11 +2656,6 @@ components:
       - name
     CredentialsRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         email:
           type: string
@@ -2701,11 +2671,6 @@ components:
       - email
     CurrentUser:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -2765,6 +2730,10 @@ components:
           additionalProperties:
             type: string
           readOnly: true
+        digest:
+          type: string
+          default: ''
+          description: Changes with any other field. The socket sends it too.
       required:
       - approvalStatus
       - email
@@ -2774,11 +2743,6 @@ components:
       - role
     Document:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -2922,11 +2886,6 @@ components:
           maxLength: 200
     DocumentCreationRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         type:
           enum:
@@ -2978,11 +2937,6 @@ components:
       - type
     EmailRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         email:
           type: string
@@ -2993,11 +2947,6 @@ components:
       - email
     Error:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         code:
           type: string
@@ -3014,11 +2963,6 @@ components:
       - message
     ExtractedValues:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         number:
           type: string
@@ -3042,11 +2986,6 @@ components:
       - number
     FieldError:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         code:
           type: string
@@ -3057,11 +2996,6 @@ components:
       - message
     FinanceItem:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -3127,11 +3061,6 @@ components:
       - userId
     Form:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -3227,11 +3156,6 @@ components:
       - userId
     FormDraftRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         answers:
           type: object
@@ -3263,11 +3187,6 @@ components:
       - answers
     FormSubmitRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         answers:
           type: object
@@ -3304,11 +3223,6 @@ components:
       - answers
     HealthRecord:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -5447,11 +5361,6 @@ components:
       - vesselType
     JoiningStep:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -5484,11 +5393,6 @@ components:
       - updatedAt
     NextOfKin:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         name:
           type: string
@@ -5501,11 +5405,6 @@ components:
           maxLength: 50
     NextOfKinRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         name:
           type: string
@@ -5518,11 +5417,6 @@ components:
           maxLength: 50
     Notice:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -5551,11 +5445,6 @@ components:
       - title
     NoticePage:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         results:
           type: array
@@ -5644,11 +5533,6 @@ components:
       - vesselName
     PayslipLine:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         label:
           type: string
@@ -5673,11 +5557,6 @@ components:
       - label
     PayslipLineRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         label:
           type: string
@@ -5703,11 +5582,6 @@ components:
       - label
     PayslipMailRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         language:
           enum:
@@ -5721,11 +5595,6 @@ components:
           default: en
     PayslipMailResult:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         email:
           type: string
@@ -5843,11 +5712,6 @@ components:
           maxLength: 10000
     ProfileRejection:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         reason:
           type: string
@@ -5864,11 +5728,6 @@ components:
       - rejectedAt
     ReadinessItem:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -5948,11 +5807,6 @@ components:
       - reasonCode
     Reading:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         confidence:
           type: number
@@ -6009,11 +5863,6 @@ components:
       - y
     RequiredIf:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         key:
           type: string
@@ -6028,11 +5877,6 @@ components:
       - key
     RequiredIfRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         key:
           type: string
@@ -6048,11 +5892,6 @@ components:
       - key
     SeaService:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -6084,11 +5923,6 @@ components:
       - vesselType
     SignInResult:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         token:
           type: string
@@ -6099,11 +5933,6 @@ components:
       - user
     TemplateField:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         key:
           type: string
@@ -6150,11 +5979,6 @@ components:
       - type
     TemplateFieldRequest:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         key:
           type: string
@@ -6203,11 +6027,6 @@ components:
       - type
     Token:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         token:
           type: string
@@ -6293,11 +6112,6 @@ components:
       - toName
     Upload:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -6306,11 +6120,6 @@ components:
       - id
     User:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
@@ -6373,11 +6182,6 @@ components:
       - role
     Vacancy:
       type: object
-      description: |-
-        Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase.
-
-        Only declared fields are renamed, so keys inside a JSON value are left as they are. Hooks named validate_FIELD
-        would need the camelCase name: use validate, or a field's validators, instead.
       properties:
         id:
           type: string
