@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createTaskQueue } from '../lib/taskQueue';
+
 const FORMAT_VERSION = 1;
 const EXTENSION = '.json';
 
@@ -8,28 +10,16 @@ const EXTENSION = '.json';
  * { values: { [name]: value }, damagedNames }. A name must be valid as a file name. State changes only after the file
  * has, so what the app shows as saved is saved. A file that cannot be read is listed in damagedNames and left in place.
  */
-export function createFileStore({ files, directory }) {
+export function createFileStore({ files, directory, isValid = () => true }) {
   const store = createStore(() => ({ values: {}, damagedNames: [] }));
-  let lastOperation = Promise.resolve();
-  let isClosed = false;
+  const { run: runInOrder, close } = createTaskQueue(`file store with directory=${directory}`);
 
   const getPath = (name) => `${directory}/${name}${EXTENSION}`;
-
-  function runInOrder(operation) {
-    const result = lastOperation.then(() => {
-      if (isClosed) {
-        throw new Error(`The file store with directory=${directory} is closed.`);
-      }
-      return operation();
-    });
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   async function readValue(name) {
     try {
       const { formatVersion, value } = JSON.parse(await files.readText(getPath(name)));
-      return formatVersion === FORMAT_VERSION ? value : undefined;
+      return formatVersion === FORMAT_VERSION && isValid(value) ? value : undefined;
     } catch {
       return undefined;
     }
@@ -74,10 +64,6 @@ export function createFileStore({ files, directory }) {
       }),
 
     /** Finishes the operations already requested and rejects later ones. */
-    async close() {
-      await lastOperation;
-      isClosed = true;
-      await lastOperation;
-    },
+    close,
   };
 }

@@ -8,6 +8,7 @@ import { createCacheStorage } from '../query/cacheStorage';
 import { createRefresher } from '../query/refresher';
 import { createResourceCache } from '../query/resourceCache';
 import { createEventSocket } from '../realtime/eventSocket';
+import { createDocumentStorage } from './documentStorage';
 
 /**
  * Everything that belongs to one signed-in user. Its API client holds that user's token alone, and a sign-out discards
@@ -36,18 +37,21 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     isOnline,
     onItemSent: applyWriteResult,
   });
+  const documentStorage = createDocumentStorage({ device, api, directories, cache, drafts, outbox });
   const socket = createEventSocket({
     apiUrl,
     createWebSocket: device.network.createWebSocket,
     getToken: credentials.getToken,
+    onReady: refresher.refreshUnlessCurrent,
     onChange: refresh,
   });
 
-  async function reconcile({ resourceVersions, ...user }) {
+  async function reconcile({ resourceVersions, digest: _digest, ...user }) {
     if (JSON.stringify(user) !== JSON.stringify(accountStore.getState().user)) {
       accountStore.setState({ user });
     }
     await cache.reconcile({ featureFlags: user.featureFlags, resourceVersions });
+    await documentStorage.removeObsoleteData();
     accountStore.setState({ lastUpdatedAt: Date.now() });
     await credentials.renewIfOld(api);
   }
@@ -56,6 +60,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     const { resource, applyResult } = WRITES[item.type];
     if (resource) {
       await cache.updateData(resource, (data) => applyResult(data, result, item.payload));
+      await documentStorage.handleItemSent(item, result);
       refresh();
     }
   }
@@ -89,11 +94,13 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     outbox,
     drafts,
     preferences,
+    documentStorage,
     refresh,
     synchronize,
 
     /** Reads from disk only. */
-    load: () => Promise.all([cache.load(), outbox.load(), drafts.load(), preferences.load()]),
+    load: () =>
+      Promise.all([cache.load(), outbox.load(), drafts.load(), preferences.load(), documentStorage.scans.load()]),
 
     start() {
       subscriptions = [
@@ -101,6 +108,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
         connectivity.store.subscribe(handleAvailabilityChange),
         appState.subscribe((state) => state !== 'inactive' && handleAvailabilityChange()),
       ];
+      documentStorage.start();
       handleAvailabilityChange();
     },
 
@@ -110,7 +118,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
       socket.close();
       refresher.close();
       cache.close();
-      await Promise.all([outbox.close(), drafts.close(), preferences.close()]);
+      await Promise.all([documentStorage.close(), outbox.close(), drafts.close(), preferences.close()]);
     },
   };
 }

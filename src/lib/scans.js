@@ -1,0 +1,28 @@
+/** An archived passport may hold a live visa. */
+function isRetained(document) {
+  return !document.archivedAt || document.type === 'passport';
+}
+
+/** The documents whose scans the joining pack holds: the current passport first, then archived passports. */
+export function selectPackDocuments(documents) {
+  const getRank = ({ type, archivedAt }) => (type === 'passport' ? Number(Boolean(archivedAt)) : 2);
+  return documents
+    .filter((document) => document.status === 'verified' && document.fileKeys.length > 0 && isRetained(document))
+    .sort((first, second) => getRank(first) - getRank(second));
+}
+
+export function listRetainedFileKeys(documents) {
+  return documents.filter(isRetained).flatMap(({ fileKeys }) => fileKeys);
+}
+
+export function isScanStored(document, storedKeys) {
+  return document.fileKeys.every((fileKey) => storedKeys.includes(fileKey));
+}
+
+/** The API gives only a document's total size, so its files count as equally large. */
+export function estimateMissingBytes(documents, storedKeys) {
+  return documents.reduce((total, { fileKeys, sizeBytes }) => {
+    const missingCount = fileKeys.filter((fileKey) => !storedKeys.includes(fileKey)).length;
+    return total + (missingCount && Math.round((sizeBytes * missingCount) / fileKeys.length));
+  }, 0);
+}
