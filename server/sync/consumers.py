@@ -1,21 +1,28 @@
 import asyncio
 import json
 from typing import Any
+from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 
-from accounts.models import Session
+from accounts.models import Session, User
 from accounts.sessions import authenticate_token
 from sync.publisher import COMPANY_GROUP, get_group_name
+from sync.serializers import CurrentUserSerializer
 
 AUTHENTICATION_TIMEOUT_SECONDS = 20
 UNAUTHORISED_CLOSE_CODE = 4401
 
 
+@database_sync_to_async
+def read_digest(user_id: UUID) -> str:
+    return str(CurrentUserSerializer(User.objects.get(pk=user_id)).data["digest"])
+
+
 class EventsConsumer(AsyncJsonWebsocketConsumer):
-    """The client sends {token} first. The server answers {type: ready}, then sends {type: changed, scope}."""
+    """The client sends {token} first. The server answers {type: ready, digest}, then sends {type: changed, scope}."""
 
     token = ""
     timeout_task: asyncio.Task[None] | None = None
@@ -41,7 +48,8 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
             self.groups = [get_group_name(session.user_id), COMPANY_GROUP]
             for group_name in self.groups:
                 await self.channel_layer.group_add(group_name, self.channel_name)
-            await self.send_json({"type": "ready"})
+            # Read after subscribing: if it equals the digest of the client's last /me, no change was missed.
+            await self.send_json({"type": "ready", "digest": await read_digest(session.user_id)})
 
     async def forward_change(self, event: dict[str, str]) -> None:
         # The end of a session is always published to the user's group, so company events need no query.

@@ -1,11 +1,11 @@
 """Tells open sockets that something changed. Delivery is best effort: phones also ask /me on their own."""
 
+import asyncio
 import logging
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 from redis import RedisError
@@ -37,6 +37,7 @@ def send_event(group_name: str) -> None:
     pending_groups.discard(group_name)
     event = {"type": "forward_change", "scope": "company" if group_name == COMPANY_GROUP else "user"}
     try:
-        async_to_sync(get_channel_layer("publisher").group_send)(group_name, event)
+        # async_to_sync starts a thread, which fails while a management command exits.
+        asyncio.run(get_channel_layer("publisher").group_send(group_name, event))
     except (RedisError, OSError) as error:
         logger.warning("A change event was not published: %s", type(error).__name__)

@@ -1,12 +1,14 @@
 """Resource versions, by which a phone learns what to refetch from one call to /me."""
 
 import secrets
+import zlib
 from collections import defaultdict
 from collections.abc import Callable, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from django.conf import settings
 from django.db import models, transaction
 from django.db.models import Q
 from django.db.models.signals import post_save, pre_delete, pre_save
@@ -55,6 +57,8 @@ def get_resource_versions(user: User) -> dict[str, str]:
             tokens[resource] ^= token
     # Approval changes which notices the user sees without changing any notice.
     tokens[Resource.NOTICES] ^= user.is_approved_seafarer
+    # COMPANY_NAME is a setting, so no save reports its change.
+    tokens[Resource.COMPANY] ^= zlib.crc32(settings.COMPANY_NAME.encode())
     return {resource: f"{tokens[resource]:x}" for resource in Resource.values}
 
 

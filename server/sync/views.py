@@ -1,20 +1,11 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.access import CrewView
-from accounts.models import User
-from accounts.serializers import UserSerializer
-from sync.versions import get_resource_versions
-
-
-class CurrentUserSerializer(UserSerializer):
-    resource_versions = serializers.SerializerMethodField()
-
-    def get_resource_versions(self, user: User) -> dict[str, str]:
-        return get_resource_versions(user)
+from sync.serializers import CurrentUserSerializer
 
 
 class CurrentUserView(CrewView):

@@ -17,7 +17,6 @@ from demo.health import load_health_records
 from demo.notices import load_notices, mark_older_notices_read
 from demo.payroll import load_payroll
 from demo.vacancies import load_vacancies
-from sync.publisher import executor
 
 LOGINS_PATH = Path(__file__).resolve().parents[4] / "logins.json"
 
@@ -28,8 +27,6 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if not User.objects.filter(external_id__in=ACCOUNTS).exists():
             self.load_records()
-            # Wait for the queued change events: at interpreter shutdown they fail with a RuntimeWarning.
-            executor.submit(lambda: None).result()
 
     @transaction.atomic
     def load_records(self) -> None:
