@@ -90,7 +90,10 @@ async function startServer({ templateDirectory, hasWorker = false, environment: 
       (output) => output.includes(' ready.'),
     );
   const [api, worker] = await Promise.all([
-    startTrackedProcess(['uvicorn', 'config.asgi:application', '--port', String(port)], () => isListening(port)),
+    startTrackedProcess(
+      `uvicorn config.asgi:application --port ${port} --ws-ping-interval 55 --ws-ping-timeout 55`.split(' '),
+      () => isListening(port),
+    ),
     hasWorker ? startWorker() : null,
   ]);
 

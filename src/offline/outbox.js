@@ -4,7 +4,7 @@ import { createOutboxSender } from './outboxSender';
 
 /** Every write is stored here first, then sent. senderOptions are passed to createOutboxSender. */
 export function createOutbox({ files, directory, createId, writes, ...senderOptions }) {
-  const itemStore = createFileStore({ files, directory });
+  const itemStore = createFileStore({ files, directory, isValid: ({ type }) => type in writes });
   const getItems = () => sortItems(itemStore.store.getState().values);
   const sender = createOutboxSender({ ...senderOptions, files, writes, itemStore, getItems, removeItem });
   let lastSequence = 0;

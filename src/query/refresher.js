@@ -5,7 +5,7 @@ const RETRY_BACKOFF = { baseMs: 5000, maxMs: 300_000 };
 
 /** Asks /me, then passes the answer to reconcile. Calls made during a refresh share one further refresh. */
 export function createRefresher({ api, reconcile, isOnline }) {
-  let resourceVersions = null;
+  let lastCurrentUser = null;
   let currentUserRequest = null;
   let activeRefresh = null;
   let queuedRefresh = null;
@@ -16,7 +16,7 @@ export function createRefresher({ api, reconcile, isOnline }) {
   function requestCurrentUser() {
     currentUserRequest ??= fetchCurrentUser(api)
       .then((currentUser) => {
-        resourceVersions = currentUser.resourceVersions;
+        lastCurrentUser = currentUser;
         return currentUser;
       })
       .finally(() => {
@@ -64,7 +64,16 @@ export function createRefresher({ api, reconcile, isOnline }) {
 
   return {
     refresh,
-    getVersions: async () => resourceVersions ?? (await requestCurrentUser()).resourceVersions,
+    getVersions: async () => (lastCurrentUser ?? (await requestCurrentUser())).resourceVersions,
+
+    /** Refreshes unless the last answer of /me had this digest. */
+    async refreshUnlessCurrent(digest) {
+      await activeRefresh;
+      if (lastCurrentUser?.digest !== digest) {
+        await refresh();
+      }
+    },
+
     close() {
       isClosed = true;
       clearTimeout(retryTimer);

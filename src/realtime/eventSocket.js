@@ -9,23 +9,27 @@ const UNAUTHORISED_CLOSE_CODE = 4401;
 // Every open phone gets a company-wide event at once, so each waits a random part of this before it refreshes.
 export const COMPANY_EVENT_SPREAD_MS = 15_000;
 
-/** Calls onChange when the server may hold something new. The app works without the socket. */
-export function createEventSocket({ apiUrl, createWebSocket, getToken, onChange }) {
+/**
+ * Calls onChange when the server may hold something new, and onReady with the digest of /me at the time of the
+ * subscription, which reveals a change made before it. The app works without the socket.
+ */
+export function createEventSocket({ apiUrl, createWebSocket, getToken, onReady, onChange }) {
   const url = getBaseUrl(apiUrl).replace(/^http/, 'ws') + EVENTS_PATH;
   let socket = null;
   let failureCount = 0;
   let reconnectTimer = null;
   let spreadTimer = null;
 
-  function handleMessage({ type, scope }) {
+  function handleMessage({ type, scope, digest }) {
     if (type === 'changed' && scope === 'company') {
       spreadTimer ??= setTimeout(() => {
         spreadTimer = null;
         onChange();
       }, Math.random() * COMPANY_EVENT_SPREAD_MS);
-    } else if (type === 'changed' || type === 'ready') {
-      // On 'ready', a change may have happened between the last refresh and the subscription.
+    } else if (type === 'changed') {
       onChange();
+    } else if (type === 'ready') {
+      onReady(digest);
     }
   }
 
