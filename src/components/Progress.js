@@ -30,8 +30,7 @@ export function ProgressBar({ label, fraction, color = 'accent', trackColor = 'b
   );
 }
 
-/** For use on a HeroCard. */
-export function ProgressRing({ label, percent }) {
+export function ProgressRing({ label, percent, isOnHero = true }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const circle = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: RING_RADIUS, strokeWidth: RING_STROKE_WIDTH, fill: 'none' };
@@ -40,18 +39,18 @@ export function ProgressRing({ label, percent }) {
     <View {...getProgressProps(label, percent)} style={styles.ring}>
       <View style={[StyleSheet.absoluteFill, styles.arc]}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...circle} stroke={colors.heroLine} />
+          <Circle {...circle} stroke={isOnHero ? colors.heroLine : colors.border} />
           {percent > 0 && (
             <Circle
               {...circle}
-              stroke={colors.onHero}
+              stroke={isOnHero ? colors.onHero : colors.accent}
               strokeLinecap="round"
               strokeDasharray={`${(RING_LENGTH * percent) / 100} ${RING_LENGTH}`}
             />
           )}
         </Svg>
       </View>
-      <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.1}>
+      <Text variant="heading" color={isOnHero ? 'onHero' : 'text'} maxFontSizeMultiplier={1.1}>
         {`${percent}%`}
       </Text>
     </View>
