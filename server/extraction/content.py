@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from functools import partial
+from functools import cached_property, partial
 
 from extraction import linking
 from extraction.dates import DateMatch, find_dates
@@ -38,8 +38,12 @@ class PageContent:
     phrases: list[Span]
     links: list[Link]
 
+    @cached_property
+    def links_by_value(self) -> dict[Span, Link]:
+        return {link.value: link for link in self.links}
+
     def get_link(self, value: Span) -> Link | None:
-        return next((link for link in self.links if link.value is value), None)
+        return self.links_by_value.get(value)
 
     def get_links(self, *kinds: str) -> list[Link]:
         return [link for link in self.links if link.label.kind in kinds]
@@ -53,19 +57,26 @@ def analyze_page(page: Page) -> PageContent:
     labels = [label for block in blocks for label in find_labels(block, mask_text(block, dates))]
     number_labels = [label for label in labels if label.kind.endswith("_number")]
     date_labels = [label for label in labels if label.kind.endswith("_date") or label.kind in DATE_KINDS]
-    text_labels = [label for label in labels if label not in number_labels + date_labels and is_caption(label)]
     captions = [label for label in labels if is_caption(label)]
+    text_labels = [label for label in captions if label not in number_labels and label not in date_labels]
     non_numbers = [*dates, *(label.span for label in labels)]
     non_phrases = [*dates, *(label.span for label in captions)]
     numbers = [number for block in blocks for number in find_numbers(block, mask_text(block, non_numbers))]
     phrases = [phrase for block in blocks for phrase in find_phrases(block, mask_text(block, non_phrases))]
     durations = [duration for block in blocks for duration in find_unlimited_values(block)]
     link = partial(linking.link_values, all_labels=captions)
-    links = link(labels=date_labels, values=[*dates, *durations], calculate_pair_cost=linking.calculate_date_cost)
-    links += link(labels=number_labels, values=numbers, calculate_pair_cost=linking.calculate_number_cost)
-    # Dates and numbers are easy to recognise, so their links show how the page arranges its fields.
-    phrase_cost = partial(linking.calculate_phrase_cost, usual_arrangement=linking.find_usual_arrangement(links))
-    links += link(labels=text_labels, values=phrases, calculate_pair_cost=phrase_cost)
+    link_dates = partial(
+        link, labels=date_labels, values=[*dates, *durations], calculate_pair_cost=linking.calculate_date_cost
+    )
+    link_numbers = partial(
+        link, labels=number_labels, values=numbers, calculate_pair_cost=linking.calculate_number_cost
+    )
+    link_phrases = partial(link, labels=text_labels, values=phrases, calculate_pair_cost=linking.calculate_phrase_cost)
+    # Dates and numbers are easy to recognise, so a first pass over them shows how the page arranges its fields.
+    arrangement = linking.find_usual_arrangement(link_dates() + link_numbers())
+    links = [
+        found for step in (link_dates, link_numbers, link_phrases) for found in step(usual_arrangement=arrangement)
+    ]
     return PageContent(blocks, find_mrz_zone(page, lines), labels, dates, numbers, phrases, links)
 
 
@@ -77,11 +88,13 @@ def is_caption(label: Label) -> bool:
     if label.kind in GENERIC_KINDS and re.search(r"[\w.] $", label.span.preceding_text):
         return False
     # "Seafarer Medical Certificate" and "AUTORIDAD MARÍTIMA" are headings.
-    is_heading = re.fullmatch(r"[A-Z]+ [A-Z]{2}|\w+(?: [A-Z][a-z]|['’][sS] )", label.span.text + following_text[:3])
+    is_heading = re.fullmatch(r"[A-Z]+ [A-Z]{2}|\w+ [A-Z][a-z]", label.span.text + following_text[:3])
     if is_heading and label.kind in ("authority", "holder_role"):
         return False
-    is_one_word = label.span.text.isalpha()
-    return not (is_one_word and (label.is_embedded or re.match(r" (?:[a-z]{2}|OF\b)", following_text)))
+    # "Authority" stays the last word of a name when an abbreviation or a translation follows it.
+    text = re.split("[(/]", label.span.text)[0].strip() if label.kind == "authority" else label.span.text
+    is_one_word = text.isalpha()
+    return not (is_one_word and (label.is_embedded or re.match(r" (?:[a-z]{2}|OF\b)|['’][sS]", following_text)))
 
 
 def mask_text(block: Span, spans: Iterable[Span]) -> str:

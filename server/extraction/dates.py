@@ -41,6 +41,7 @@ PATTERNS = [
         rf"{NUMERIC_START}{FULL_YEAR}\s?[./年-]\s?(?P<month>\d\d?)\s?[./月-]\s?{DAY}(?!\d){NUMERIC_END}",
         rf"{NUMERIC_START}{DAY}\s?(?P<separator>[./-])\s?(?P<month>\d\d?)\s?(?P=separator)\s?{YEAR}{NUMERIC_END}",
         rf"{NUMERIC_START}(?P<day>\d\d)(?P<separator>[ .,]) ?(?P<month>\d\d)[ .,]{{1,2}}{FULL_YEAR}",
+        rf"{NUMERIC_START}(?P<day>\d\d)(?P<separator>\.)(?P<month>\d\d){FULL_YEAR}",
         r"^(?P<day>\d\d)(?P<separator> )(?P<month>\d\d) (?P<year>\d\d)$",
     )
 ]
@@ -87,8 +88,8 @@ def parse_month_word(word: str) -> int | None:
     month_numbers = get_month_numbers()
     if word in month_numbers:
         return month_numbers[word]
-    if len(word) == 4 and word[0] in SLASH_LOOKALIKES:
-        return month_numbers.get(word[1:])
+    if len(word) in (4, 7) and word[-4] in SLASH_LOOKALIKES and word[-3:] in month_numbers:
+        return month_numbers[word[-3:]]
     if len(word) < MIN_FUZZY_MONTH_LENGTH:
         return None
     # The slash of APR/AVR is often dropped or read as a letter.

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.distance import Levenshtein
@@ -21,19 +21,23 @@ CONFIDENT_GLYPH_THRESHOLD = 0.8
 MASK = "\0"
 # OCR reads the № of Cyrillic text as N, Ne or Ng.
 NUMBER_SIGN_PATTERN = re.compile(r"№|(?<=[A-Za-z] )#|\bN[°º]|\bN[eg]?(?= [A-Z]{0,4}[ -]?\d{3})|\bN[eg](?=\d)")
+# What can follow a label before its value, as in "Date of expiry of certificate (day/month/year)".
+HINT_PATTERN = r"(?: ?\([A-Za-z/ ,.-]*\))?"
+DATE_TAIL_PATTERN = rf"(?: of (?:the |this )?[A-Za-z]+)?{HINT_PATTERN}"
+OWN_DATE_KINDS = ("issue_date", "expiry_date", "validity")
 HEAD_WORD = rf"(?:[^\W\d_]++|{UNREADABLE})[ .,'&]{{0,3}}"
 HEAD_PATTERN = rf"(?<![^\W\d_])(?:(?:{HEAD_WORD}){{1,5}}/ ?|(?:{UNREADABLE} )+)$"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Label:
     span: Span
     kind: str
 
-    @property
+    @cached_property
     def is_embedded(self) -> bool:
         """Whether the label continues a sentence or a name, as in "Maritime Industry Authority"."""
-        return re.search(r"[^\W\d_]{2} $", self.span.preceding_text) is not None
+        return re.search(r"[^\W\d_]{2} $", self.span.preceding_text[-3:]) is not None
 
 
 @dataclass(frozen=True)
@@ -56,7 +60,14 @@ def get_label_kinds() -> dict[str, str]:
         # "no" and a short subject would spell ordinary words, such as "nosl".
         if template.startswith("{}") or len(subject) > 3
     }
-    return kinds | {compact_text(text): kind for kind, texts in vocabulary["labels"].items() for text in texts}
+    kinds |= {
+        compact_text(template.format(subject)): "holder_name"
+        for subject in vocabulary["name_subjects"]
+        for template in vocabulary["name_templates"]
+    }
+    kinds |= {compact_text(text): kind for kind, texts in vocabulary["labels"].items() for text in texts}
+    # OCR often reads "rn" as "m".
+    return {text.replace("rn", "m"): kind for text, kind in kinds.items() if len(text) > 3} | kinds
 
 
 @cache
@@ -71,13 +82,19 @@ def find_labels(block_span: Span, masked_text: str) -> list[Label]:
     compact = "".join(folded[index] for index in indexes)
     found = [*match_exactly(masked_text, compact, indexes), *match_fuzzily(block_span, compact, indexes)]
     accepted: list[LabelMatch] = []
-    for match in sorted(found, key=lambda match: -match.score):
+    for match in sorted(found, key=lambda match: -match.score - get_position_bonus(masked_text, match)):
         is_free = all(match.end <= other.start or other.end <= match.start for other in accepted)
         if is_free and is_label_position(masked_text, match.start, match.end):
             accepted.append(match)
     accepted.sort(key=lambda match: match.start)
     matches = include_translations(merge_translations(accepted, masked_text), masked_text)
     return [Label(block_span.slice_text(match.start, match.end), match.kind) for match in matches]
+
+
+def get_position_bonus(text: str, match: LabelMatch) -> float:
+    """In "Expiry date of certificate", the label is the one that starts the line, not "date of certificate"."""
+    starts_line = not text[max(match.start - 2, 0) : match.start].strip(" ").isalpha()
+    return min(match.score, 8) if starts_line else 0
 
 
 def match_exactly(text: str, compact: str, indexes: list[int]) -> Iterator[LabelMatch]:
@@ -114,11 +131,11 @@ def match_fuzzily(block_span: Span, compact: str, indexes: list[int]) -> Iterato
 
 
 def is_misreading(span: Span, label: str, kind: str) -> bool:
-    text = compact_text(span.text).replace("rn", "m")
+    text = compact_text(span.text)
     # Without its word for "number", a label is only the title of the document.
     if kind.endswith("_number") and not re.search(r"\bn[o0ru]|n[o0]\b|numb", fold_text(span.text)):
         return False
-    error_count = Levenshtein.distance(label.replace("rn", "m"), text)
+    error_count = Levenshtein.distance(label, text)
     doubtful_count = sum(glyph.confidence < CONFIDENT_GLYPH_THRESHOLD for glyph in span.glyphs)
     is_similar = len(label) >= MIN_UNDELIMITED_LENGTH and fuzz.ratio(label, text) >= MIN_SIMILARITY
     return error_count <= 1 or (is_similar and error_count <= 1 + 2 * doubtful_count)
@@ -178,10 +195,12 @@ def include_translations(matches: list[LabelMatch], text: str) -> list[LabelMatc
     for index, match in enumerate(matches):
         lower_limit = extended[-1].end if extended else 0
         upper_limit = matches[index + 1].start if index + 1 < len(matches) else len(text)
+        rest = text[match.end : upper_limit]
         head = re.search(HEAD_PATTERN, text[lower_limit : match.start])
         # After a label in mixed case, a word in capitals is the value.
         word = r"[^\W\d_]+" if text[match.start : match.end].isupper() else r"(?![A-Z]{2})[^\W\d_]+"
-        tail = re.match(rf"\.? ?/ ?(?:{word}\b[ .'’/]{{0,3}}){{1,5}}|\(s\)", text[match.end : upper_limit])
+        tail = re.match(rf"\.? ?/ ?(?:{word}\b[ .'’/]{{0,3}}){{1,5}}", rest)
+        tail = tail or re.match(DATE_TAIL_PATTERN if match.kind in OWN_DATE_KINDS else HINT_PATTERN, rest)
         start = match.start - len(head[0]) if head else match.start
         end = match.end + len(tail[0].rstrip()) if tail else match.end
         extended.append(LabelMatch(start, end, match.kind, match.score))

@@ -106,7 +106,7 @@ class Page:
         return Region(self.index, x, y, right - x, bottom - y)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Span:
     """The characters block.text[start:end], of which at least one is not whitespace."""
 

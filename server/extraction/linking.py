@@ -13,6 +13,7 @@ from extraction.labels import Label
 from extraction.layout import Box, Span
 
 MAX_COST = 3.2
+MAX_VERTICAL_GAP = 4
 MAX_ROW_OFFSET = 0.95
 # A cell can hold a name in two scripts, of which only the second line is readable.
 MAX_PHRASE_ROW_OFFSET = 1.5
@@ -60,19 +61,40 @@ def link_values(
     values: Sequence[Span],
     all_labels: Sequence[Label],
     calculate_pair_cost: Callable[[Label, Span], float],
+    usual_arrangement: Arrangement | None = None,
 ) -> list[Link]:
     """Pair labels with values, cheapest first, using each once. Any of all_labels can stand between a pair."""
-    links = []
-    for label in labels:
-        for value in values:
-            cost = calculate_pair_cost(label, value)
-            if cost <= MAX_COST and not is_obstructed(label, value, all_labels):
-                links.append(Link(label, value, cost + (0.3 if label.kind in GENERIC_KINDS else 0)))
-    accepted: list[Link] = []
-    for link in sorted(links, key=lambda link: link.cost):
-        if all(link.label is not other.label and link.value is not other.value for other in accepted):
-            accepted.append(link)
-    return accepted
+    costs = (
+        (label, value, calculate_pair_cost(label, value))
+        for label in labels
+        for value in values
+        if is_near(label.span, value)
+    )
+    candidates = [
+        Link(label, value, cost + calculate_bias(label, value, usual_arrangement))
+        for label, value, cost in costs
+        if cost <= MAX_COST
+    ]
+    links: list[Link] = []
+    used: set[Label | Span] = set()
+    for link in sorted(candidates, key=lambda link: link.cost):
+        if used.isdisjoint((link.label, link.value)) and not is_obstructed(link.label, link.value, all_labels):
+            links.append(link)
+            used.update((link.label, link.value))
+    return links
+
+
+def calculate_bias(label: Label, value: Span, usual_arrangement: Arrangement | None) -> float:
+    """Prefer a specific label, and an arrangement that is usual on the page."""
+    bias = 0.3 if label.kind in GENERIC_KINDS else 0
+    arrangement = get_arrangement(label.span, value)
+    if usual_arrangement is None or arrangement == Arrangement.SAME_LINE or label.span.block is value.block:
+        return bias
+    return bias + (-ARRANGEMENT_BIAS / 2 if arrangement == usual_arrangement else ARRANGEMENT_BIAS)
+
+
+def is_near(label: Span, value: Span) -> bool:
+    return label.box.measure_vertical_overlap(value.box) > -MAX_VERTICAL_GAP * max(label.line_height, value.line_height)
 
 
 def calculate_date_cost(label: Label, value: Span) -> float:
@@ -84,17 +106,13 @@ def calculate_number_cost(label: Label, value: Span) -> float:
     return calculate_cost(label, value, max_gap_word_count=1)
 
 
-def calculate_phrase_cost(label: Label, value: Span, usual_arrangement: Arrangement | None) -> float:
-    """Any text can be a phrase, so doubt one that is illegible, is part of a label, or breaks the page's pattern."""
+def calculate_phrase_cost(label: Label, value: Span) -> float:
+    """Any text can be a phrase, so doubt one that is illegible or may be part of the label."""
     cost = calculate_cost(label, value, max_gap_word_count=0, max_row_offset=MAX_PHRASE_ROW_OFFSET)
-    if cost == float("inf"):
-        return cost
     cost += 4 * max(0.9 - value.confidence, 0)
-    arrangement = get_arrangement(label.span, value)
     gap = label.span.block.text[label.span.end : value.start]
-    if arrangement != Arrangement.SAME_LINE and usual_arrangement:
-        cost += -ARRANGEMENT_BIAS / 2 if arrangement == usual_arrangement else ARRANGEMENT_BIAS
-    elif arrangement == Arrangement.SAME_LINE and label.kind not in PROSE_KINDS and not re.search("[:\t]", gap):
+    is_same_line = get_arrangement(label.span, value) == Arrangement.SAME_LINE
+    if is_same_line and label.kind not in PROSE_KINDS and not re.search("[:\t]", gap):
         # Without a separator, text in the label's own case is probably its translation.
         is_distinct = value.text[:2].isupper() or not value.text[:2].isalpha()
         cost += 0 if is_distinct and not label.span.text.isupper() else 1.5 if gap else MAX_COST

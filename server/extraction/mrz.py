@@ -7,6 +7,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
+from functools import cache
 from itertools import cycle
 
 from extraction.dates import build_date
@@ -42,6 +43,7 @@ class MrzName:
     is_truncated: bool
 
 
+@cache
 def normalize_character(character: str) -> str:
     """Return a character of the MRZ alphabet, or an empty string."""
     if character in FILLER_LOOKALIKES:

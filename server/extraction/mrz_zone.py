@@ -1,5 +1,6 @@
 """Locate the lines of an MRZ on a page."""
 
+import re
 from dataclasses import dataclass
 from datetime import date
 
@@ -8,6 +9,7 @@ from extraction.layout import Block, Glyph, Page, Span
 
 MIN_LINE_LENGTH = 15
 MAX_LINE_PITCH = 3
+MAX_FOREIGN_CHARACTER_FRACTION = 0.2
 NATIONALITY_LENGTH = 3
 NUMBER_FIELD_LENGTH = mrz.NUMBER_LENGTH + 1
 
@@ -31,8 +33,13 @@ def normalize_line(line: Block) -> Block:
 
 
 def is_mrz_line(line: Block) -> bool:
-    text = normalize_line(line).text
+    text = normalize_line(line).text if has_mrz_alphabet(line) else ""
     return len(text) >= MIN_LINE_LENGTH and ("<<" in text or mrz.parse_dates(text) is not None)
+
+
+def has_mrz_alphabet(line: Block) -> bool:
+    """Without this test, a long number in a sentence could pass the check digits by chance."""
+    return len(re.findall(r"[a-z/.,:-]", line.text)) <= MAX_FOREIGN_CHARACTER_FRACTION * len(line.text)
 
 
 def find_adjacent_line(line: Block, lines: list[Block], direction: int) -> Block | None:
@@ -50,7 +57,11 @@ def find_adjacent_line(line: Block, lines: list[Block], direction: int) -> Block
 
 
 def find_mrz_zone(page: Page, page_lines: list[Block]) -> MrzZone | None:
-    lines = [line for line in map(normalize_line, page_lines) if len(line.glyphs) >= MIN_LINE_LENGTH]
+    lines = [
+        line
+        for line in map(normalize_line, filter(has_mrz_alphabet, page_lines))
+        if len(line.glyphs) >= MIN_LINE_LENGTH
+    ]
     for line in lines:
         if dates := mrz.parse_dates(line.text):
             return read_zone(page, line, dates, lines)

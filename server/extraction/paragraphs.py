@@ -12,6 +12,9 @@ MAX_FRAGMENT_GAP = 1.2
 MAX_YEAR_GAP = 2.2
 MAX_LINE_PITCH = 1.9
 MIN_PROSE_WORD_COUNT = 3
+MIN_FULL_LINE_WORD_COUNT = 7
+# Matching time grows faster than the length of a paragraph.
+MAX_PARAGRAPH_LENGTH = 700
 
 
 def join_fragments(fragments: Sequence[Block]) -> list[Block]:
@@ -51,16 +54,20 @@ def join_paragraphs(lines: Sequence[Block]) -> list[Block]:
         else:
             index = open_paragraphs.pop(previous_line)
             paragraphs[index] = join_blocks(paragraphs[index], "\n", line)
-        if is_unfinished_prose(line.text):
+        if is_unfinished_prose(line.text) and not is_full(paragraphs[index]):
             open_paragraphs[line] = index
     return paragraphs
+
+
+def is_full(paragraph: Block) -> bool:
+    return len(paragraph.glyphs) > MAX_PARAGRAPH_LENGTH
 
 
 def is_unfinished_prose(text: str) -> bool:
     if UNREADABLE in text:
         return False
     lower_case_word_count = len(re.findall(r"(?<!\S)[a-z]{2,}\b", text))
-    is_long = len(text.split()) >= 7 and lower_case_word_count >= 1
+    is_long = len(text.split()) >= MIN_FULL_LINE_WORD_COUNT and lower_case_word_count >= 1
     is_form_row = re.search(r"[a-z.] ?/ ?[A-Z]|[a-z]{3}\.$", text)
     return (lower_case_word_count >= MIN_PROSE_WORD_COUNT or is_long) and not is_form_row
 
@@ -69,4 +76,6 @@ def is_wrapped_onto(line: Block, next_line: Block) -> bool:
     height = max(line.glyphs[0].box.height, next_line.glyphs[0].box.height)
     pitch = (next_line.box.center_y - line.box.center_y) / height
     offset = min(abs(line.box.left - next_line.box.left), abs(line.box.center_x - next_line.box.center_x))
-    return 0.5 < pitch < MAX_LINE_PITCH and offset < 2 * height
+    # Short lines that each start with a capital are the labels of a form.
+    is_form_column = next_line.text[0].isupper() and len(line.text.split()) < MIN_FULL_LINE_WORD_COUNT
+    return not is_form_column and 0.5 < pitch < MAX_LINE_PITCH and offset < 2 * height

@@ -18,7 +18,7 @@ from extraction.fields.neighbours import find_continuation, find_phrases_below
 from extraction.layout import Span, merge_boxes
 from extraction.mrz_zone import MrzZone
 from extraction.result import ExtractedField
-from extraction.text import UNREADABLE, collapse_whitespace, compact_text, fold_text
+from extraction.text import UNREADABLE, collapse_whitespace, compact_text, fold_text, is_latin
 from extraction.vocabulary import compile_word_list, contains_word
 
 MIN_WRAPPED_LENGTH = 16
@@ -46,7 +46,8 @@ def find_latin_name(page: PageContent, value: Span) -> Span | None:
     start = value.text.rfind("/") + 1 if not contains_word(value.text, "names", "honorifics") else 0
     start += len(value.text[start:]) - len(value.text[start:].lstrip())
     name = cut_name(value.slice_text(start, len(value.text)))
-    if name and measure_latin_legibility(name) >= 0.93:
+    is_latin_mixed_case = is_latin(value.text) and sum(map(str.islower, value.text)) > 2
+    if (is_latin_mixed_case and value.confidence > 0.9) or (name and measure_latin_legibility(name) >= 0.93):
         return name
     neighbours = [phrase for phrase in find_phrases_below(page, value, 1.9) if page.get_link(phrase) is None]
     neighbours += [phrase for phrase in page.phrases if phrase.block is value.block and phrase.start > value.end][:1]
@@ -83,8 +84,10 @@ def find_name_part(page: PageContent, kind: str) -> Candidate | None:
 
 
 def find_names(page: PageContent) -> Iterator[Candidate]:
+    has_surname_label = any(label.kind == "surname" for label in page.labels)
     for link in page.get_links("holder_name", "surname_first_name", "holder_role"):
-        if name := find_latin_name(page, link.value):
+        # Beside a surname that could not be read, "Name" holds only the given name.
+        if (name := find_latin_name(page, link.value)) and (" " in name.text or not has_surname_label):
             # An official's name is labelled "Name" too, but further down.
             rank_penalty = 0.06 * sum(other.value.box.top < name.box.top for other in page.get_links("holder_name"))
             weight = weigh_link(link, 0.8 if link.label.kind == "holder_role" else 1) - rank_penalty
@@ -95,7 +98,11 @@ def find_names(page: PageContent) -> Iterator[Candidate]:
             yield Candidate(format_name(name.text), name, weigh_link(link, 0.9))
     for label in page.labels:
         if label.kind == "name_cue" and (name := find_name_after_cue(page, label.span)):
-            yield Candidate(format_name(name.text), name, 0.95)
+            # One capitalised word below a cue is more often the next label than a name.
+            is_doubtful = name.block is not label.span.block and name.text.istitle() and " " not in name.text
+            yield Candidate(format_name(name.text), name, 0.6 if is_doubtful else 0.95)
+    for name in find_capitals_in_prose(page):
+        yield Candidate(format_name(name.text), name, 0.65)
     for name in find_names_before_cues(page):
         yield Candidate(format_name(name.text), name, 0.72)
 
@@ -126,6 +133,14 @@ def cut_at_paragraph_end(name: Span) -> Span:
     first_line = name.slice_text(0, len(name.text.split("\n")[0]))
     is_line_full = name.block.box.right - first_line.box.right < 7 * name.line_height
     return name if is_line_full else first_line
+
+
+def find_capitals_in_prose(page: PageContent) -> Iterator[Span]:
+    """Yield a name in capitals inside a sentence, as in "granted by Ukraine to IRYNA MOROZ, is recognised"."""
+    for block in page.blocks:
+        for match in re.finditer(r"\b(?:to|that)\s([A-Z]{2}\S*(?:\s[A-Z]{2}\S*)+)", block.text):
+            if name := cut_name(block.slice_text(*match.span(1))):
+                yield name
 
 
 def find_names_before_cues(page: PageContent) -> Iterator[Span]:

@@ -32,7 +32,8 @@ def cut_name(span: Span) -> Span | None:
             continue
         if not is_name_word or not (has_name_case or contains_word(word, "names", "suffixes")):
             # "Deck Officer" starts like a name, but a capitalised stop word shows that it is a title.
-            if has_name_case and word.isalpha():
+            # One word before digits is the series of a number.
+            if (has_name_case and word.isalpha()) or (index == 1 and word[0].isdigit() and text[end - 1] != ","):
                 return None
             break
         end = start + token.end()

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import UTC, date, datetime, timedelta
 
 from extraction.content import PageContent
 from extraction.fields.candidates import (
@@ -99,9 +99,13 @@ def select_issue(dates: list[PrintedDate], expiry: ExtractedField | None, docume
     expiry_date = date.fromisoformat(expiry.value) if expiry else None
     is_travel_document = document_type in TRAVEL_DOCUMENT_TYPES
     first_page_index = min((found.span.page.index for found in dates), default=0)
+    extension_pages = {found.span.page for found in dates if found.role == "extended_date"}
+    # The issuer's time zone can be a day ahead of UTC.
+    latest_date = datetime.now(UTC).date() + timedelta(days=1)
     candidates = []
     for found in dates:
-        if expiry_date and found.value >= expiry_date:
+        is_extension_entry = found.span.page.index > first_page_index and found.span.page in extension_pages
+        if found.value > latest_date or (expiry_date and found.value >= expiry_date) or is_extension_entry:
             continue
         weight = ISSUE_WEIGHTS.get(found.role, 0)
         if found.role == "examination_date" and document_type != "medical":

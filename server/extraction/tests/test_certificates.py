@@ -81,6 +81,16 @@ def test_dates_of_the_holders_passport_are_not_taken():
     assert (result.number, result.issue_date, result.expiry_date) == (None, None, None)
 
 
+def test_label_that_starts_the_line_wins_over_an_overlapping_one():
+    result = select_from_rows("medical", ["Expiry date of certificate (day/month/year)\t\t22/08/2022"])
+
+    assert (result.issue_date, result.expiry_date.value) == (None, "2022-08-22")
+
+
+def test_date_in_the_future_is_not_an_issue_date():
+    assert select_from_rows("coc", ["Date of issue\t5 March 2094"]).issue_date is None
+
+
 def test_end_of_a_course_is_not_an_expiry():
     assert select_from_rows("other", ["The course was held from 3 May 2024 until 7 May 2024"]).expiry_date is None
 

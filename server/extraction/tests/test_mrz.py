@@ -71,6 +71,10 @@ def test_one_letter_state_code_is_not_part_of_the_surname(prefix):
     assert zone.name.surnames == ["BRANDT"]
 
 
+def test_digits_in_a_sentence_are_not_an_mrz():
+    assert read_zone([f"certificate {build_data_line('C1234567')[13:28]} has been issued to"]) is None
+
+
 def test_three_line_card_format_is_read():
     zone = read_zone(
         ["I<UTOD231458907<<<<<<<<<<<<<<<", "7408122F1204159UTO<<<<<<<<<<<6", "KUSUMA<<RINA".ljust(30, "<")]
