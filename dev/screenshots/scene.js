@@ -71,9 +71,9 @@ async function findAccessibilityProblems(page) {
 
 /**
  * A scene is { name, email?, height?, beforeSignIn?(tools), run?(tools) }. Without email it starts at Sign-in. With
- * email and no beforeSignIn, it starts at Home with every resource loaded. Resolves with the problems found.
+ * email and no beforeSignIn, it starts at Home with every resource loaded. Resolves with { page, start }.
  */
-async function captureScene(scene, { browser, previewUrl, server, variant, sessions, imagePath, runsAxe }) {
+async function openScene(scene, { browser, previewUrl, server, variant, sessions }) {
   const page = await openPreview({
     browser,
     previewUrl,
@@ -86,10 +86,9 @@ async function captureScene(scene, { browser, previewUrl, server, variant, sessi
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const problems = [];
-  page.on('pageerror', (error) => problems.push(error.message));
   const tools = createSceneTools(page, server);
-  try {
+
+  async function start() {
     await page.getByRole('textbox').waitFor();
     await scene.beforeSignIn?.(tools);
     if (scene.email) {
@@ -97,6 +96,18 @@ async function captureScene(scene, { browser, previewUrl, server, variant, sessi
       await (scene.beforeSignIn ? null : tools.refresh());
     }
     await scene.run?.(tools);
+  }
+
+  return { page, start };
+}
+
+/** Resolves with the problems found. */
+async function captureScene(scene, { imagePath, runsAxe, ...environment }) {
+  const { page, start } = await openScene(scene, environment);
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  try {
+    await start();
   } catch (error) {
     problems.push(error.message);
   }
@@ -107,4 +118,4 @@ async function captureScene(scene, { browser, previewUrl, server, variant, sessi
   return problems;
 }
 
-module.exports = { captureScene };
+module.exports = { captureScene, openScene };
