@@ -12,5 +12,6 @@ if (!apiUrl) {
 const device = createPhoneDevice({ apiUrl });
 const context = createAppContext({ device, apiUrl });
 
+device.backgroundTask.define(context.refreshInBackground);
 device.system.keepSplashScreen();
 registerRootComponent(() => <App context={context} />);

@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { PrivacyCover } from './PrivacyCover';
+
 /** False while the app is locked: a native modal is drawn above every view, the lock screen included. */
 export const AreOverlaysVisibleContext = createContext(true);
 
@@ -20,6 +22,7 @@ export function Overlay({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       {children}
+      <PrivacyCover />
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 // Moving over an existing file deletes it first. So a write goes to PARTIAL_SUFFIX, is renamed to COMPLETE_SUFFIX, and
-// only then replaces the target; list finishes a replacement that a crash interrupted.
+// only then replaces the target; list finishes a replacement that a crash interrupted, and deletes a partial write.
 const PARTIAL_SUFFIX = '.partial';
 const COMPLETE_SUFFIX = '.complete';
+// plugins/withBackupExclusion.js excludes this directory from iOS backups.
 const ROOT_DIRECTORY_NAME = 'seabag';
 
 const getFile = (path) => new File(Paths.document, ROOT_DIRECTORY_NAME, path);
@@ -15,6 +16,15 @@ function createParentDirectory(file) {
 
 function finishWrite(path) {
   getFile(path + COMPLETE_SUFFIX).moveSync(getFile(path), { overwrite: true });
+}
+
+// Writes are synchronous, so no file with either suffix belongs to a write in progress.
+function recoverInterruptedWrite(path) {
+  if (path.endsWith(COMPLETE_SUFFIX)) {
+    finishWrite(path.slice(0, -COMPLETE_SUFFIX.length));
+  } else if (path.endsWith(PARTIAL_SUFFIX)) {
+    getFile(path).delete();
+  }
 }
 
 async function writeAtomically(path, content) {
@@ -48,10 +58,8 @@ export const files = {
       return [];
     }
     const listNames = () => directory.list().map(({ name }) => name);
-    for (const name of listNames().filter((entryName) => entryName.endsWith(COMPLETE_SUFFIX))) {
-      finishWrite(`${path}/${name.slice(0, -COMPLETE_SUFFIX.length)}`);
-    }
-    return listNames().filter((name) => !name.endsWith(PARTIAL_SUFFIX));
+    listNames().forEach((name) => recoverInterruptedWrite(`${path}/${name}`));
+    return listNames();
   },
 
   /** Removes a file or a whole directory, if it exists. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { appState } from './appState';
+import { backgroundTask } from './backgroundTask';
 import { datePicker } from './datePicker';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -20,6 +21,7 @@ import { system } from './system';
 export function createPhoneDevice({ apiUrl }) {
   return {
     appState,
+    backgroundTask,
     createId: randomUUID,
     datePicker,
     files,

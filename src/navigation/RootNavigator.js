@@ -1,10 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../hooks/useUser';
 import { getTabNames, TABS_ROUTE_NAME } from '../lib/routes';
 import { typography, useTheme } from '../theme';
+import { NotificationTargetOpener } from './NotificationTargetOpener';
 import { getPermittedRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,11 +32,12 @@ function createNavigationTheme({ isDark, colors }) {
 export function RootNavigator({ navigationRef }) {
   const { t } = useTranslation();
   const { featureFlags } = useUser();
+  const [isReady, setIsReady] = useState(false);
   const tabNames = getTabNames(featureFlags);
   const stackRoutes = getPermittedRoutes(featureFlags).filter(({ name }) => !tabNames.includes(name));
 
   return (
-    <NavigationContainer ref={navigationRef} theme={createNavigationTheme(useTheme())}>
+    <NavigationContainer ref={navigationRef} theme={createNavigationTheme(useTheme())} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen
           name={TABS_ROUTE_NAME}
@@ -45,6 +48,7 @@ export function RootNavigator({ navigationRef }) {
           <Stack.Screen key={name} name={name} component={component} options={{ title: t(titleKey) }} />
         ))}
       </Stack.Navigator>
+      {isReady && <NotificationTargetOpener navigationRef={navigationRef} />}
     </NavigationContainer>
   );
 }

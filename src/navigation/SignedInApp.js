@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { ConfirmationProvider } from '../components/Confirmation';
 import { UserScopeContext } from '../hooks/useAppContext';
+import { LockGate } from '../screens/lock/LockGate';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -12,9 +13,11 @@ export function SignedInApp({ scope, navigationRef }) {
     <UserScopeContext value={scope}>
       <QueryClientProvider client={scope.cache.queryClient}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <ConfirmationProvider>
-          <RootNavigator navigationRef={navigationRef} />
-        </ConfirmationProvider>
+        <LockGate>
+          <ConfirmationProvider>
+            <RootNavigator navigationRef={navigationRef} />
+          </ConfirmationProvider>
+        </LockGate>
       </QueryClientProvider>
     </UserScopeContext>
   );

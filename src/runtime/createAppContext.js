@@ -1,8 +1,10 @@
 import { createApiClient } from '../api/client';
 import { createI18n, resolveLanguage } from '../i18n';
 import { pingServer } from '../services/session';
+import { createAppLock } from './appLock';
 import { createCalendar } from './calendar';
 import { createConnectivity } from './connectivity';
+import { createNotifier } from './notifications/notifier';
 import { createNotificationPermission } from './notifications/permission';
 import { createSession } from './session';
 import { createSettings } from './settings';
@@ -15,6 +17,16 @@ export function createAppContext({ device, apiUrl }) {
   const session = createSession({ device, apiUrl, createApi, connectivity });
   const i18n = createI18n(getLanguage());
   const notificationPermission = createNotificationPermission(device);
+  const sessionStore = session.store;
+  const notifier = createNotifier({
+    device,
+    sessionStore,
+    settings,
+    calendar,
+    i18n,
+    permission: notificationPermission,
+  });
+  const appLock = createAppLock({ device, sessionStore });
   let startup;
 
   function createApi(options) {
@@ -33,8 +45,23 @@ export function createAppContext({ device, apiUrl }) {
   async function runStartup() {
     calendar.start();
     connectivity.start();
-    await Promise.all([settings.load(), notificationPermission.start()]);
+    await Promise.all([settings.load(), notificationPermission.start(), appLock.start()]);
+    notifier.start();
     await session.restore();
+  }
+
+  const start = () => (startup ??= runStartup());
+
+  /** Sends the outbox, fetches what changed and refills the reminders. Resolves with false if the server was not reached. */
+  async function refreshInBackground() {
+    await start();
+    // Storing an expired timeout now defeats a clock that is set back before the next launch.
+    await appLock.lockIfDue();
+    await connectivity.probeIfOffline();
+    await sessionStore.getState().scope?.synchronize();
+    notifier.updateSchedule();
+    await notifier.waitUntilIdle();
+    return connectivity.isOnline();
   }
 
   return {
@@ -45,16 +72,20 @@ export function createAppContext({ device, apiUrl }) {
     session,
     i18n,
     notificationPermission,
+    notifier,
+    appLock,
+    refreshInBackground,
 
     /** Reads from disk and waits for no request. Later calls return the same promise. */
-    start: () => (startup ??= runStartup()),
+    start,
 
     async stop() {
       await startup;
       calendar.stop();
       connectivity.stop();
       notificationPermission.stop();
-      await session.stop();
+      appLock.stop();
+      await Promise.all([notifier.stop(), session.stop()]);
     },
   };
 }
