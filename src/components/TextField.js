@@ -6,7 +6,10 @@ import { MIN_TOUCH_SIZE, typography, useTheme } from '../theme';
 import { Field, useControlStyle } from './Field';
 import { Icon } from './Icon';
 
-/** Takes Field's props and TextInput's, with onChange(text), so react-hook-form's field can be spread onto it. */
+/**
+ * Takes Field's props and TextInput's, with onChange(text), so react-hook-form's field can be spread onto it.
+ * With isGrowing it starts as one line and grows with its text.
+ */
 export function TextField({
   ref,
   name: _name,
@@ -17,6 +20,7 @@ export function TextField({
   icon,
   variant = 'body',
   isReadOnly,
+  isGrowing,
   value,
   onChange,
   onFocus,
@@ -49,7 +53,13 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, { fontFamily, fontSize, color: colors.text }, inputProps.multiline && styles.multiline]}
+          multiline={isGrowing}
+          style={[
+            styles.input,
+            { fontFamily, fontSize, color: colors.text },
+            isGrowing && styles.growing,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
       </View>
@@ -60,5 +70,6 @@ export function TextField({
 const styles = StyleSheet.create({
   // The box around the input shows focus.
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  growing: { paddingVertical: 12 },
   multiline: { minHeight: 84, paddingVertical: 12, textAlignVertical: 'top' },
 });
