@@ -9,3 +9,11 @@ export function fetchPayslips(api, config) {
 export function fetchFinanceItems(api, config) {
   return api.get('/finance', config);
 }
+
+/**
+ * @param {Schemas['PayslipMailRequest']} body
+ * @returns {Promise<Schemas['PayslipMailResult']>}
+ */
+export function mailPayslip(api, payslipId, body, config) {
+  return api.send('POST', `/payslips/${payslipId}/email`, body, config);
+}

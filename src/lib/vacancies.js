@@ -1,0 +1,59 @@
+import { countDaysBetween } from './dates';
+
+const MAX_CLOSING_DAY_COUNT = 7;
+
+/** A vacancy is closed on closesAt itself. */
+export function isVacancyOpen(vacancy, today) {
+  return today < vacancy.closesAt;
+}
+
+/** Returns 'applied', 'waiting', 'closed', 'closing' or 'open'. write is the vacancy's item in the outbox. */
+export function getVacancyStatus(vacancy, today) {
+  const { applied, write, closesAt } = vacancy;
+  if (applied) {
+    return 'applied';
+  }
+  if (write && write.status !== 'refused') {
+    return 'waiting';
+  }
+  if (!isVacancyOpen(vacancy, today)) {
+    return 'closed';
+  }
+  return countDaysBetween(today, closesAt) <= MAX_CLOSING_DAY_COUNT ? 'closing' : 'open';
+}
+
+export function canApply(vacancy, today) {
+  return ['open', 'closing'].includes(getVacancyStatus(vacancy, today));
+}
+
+// Ranks and vessel types are free text from the company's system.
+function normalizeText(text) {
+  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Returns the distinct values of property, sorted. */
+export function getFilterValues(vacancies, property) {
+  const valuesByText = new Map(vacancies.map((vacancy) => [normalizeText(vacancy[property]), vacancy[property]]));
+  return [...valuesByText.keys()].sort().map((text) => valuesByText.get(text));
+}
+
+/** filters is { rank, vesselType }, where null matches any. Closed vacancies come last. */
+export function filterVacancies(vacancies, filters, today) {
+  const matches = vacancies.filter((vacancy) =>
+    Object.entries(filters).every(
+      ([property, value]) => value === null || normalizeText(vacancy[property]) === normalizeText(value),
+    ),
+  );
+  return [
+    ...matches.filter((vacancy) => isVacancyOpen(vacancy, today)),
+    ...matches.filter((vacancy) => !isVacancyOpen(vacancy, today)),
+  ];
+}
+
+/** Returns one requirement per line that is not blank, without a typed bullet. */
+export function splitRequirements(requirements = '') {
+  return requirements
+    .split('\n')
+    .map((line) => line.replace(/^\s*[-*•]\s+/, '').trim())
+    .filter(Boolean);
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Text } from '../../components/Text';
+import { WriteStatus } from '../../components/WriteStatus';
+import { useToday } from '../../hooks/useCalendar';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOutbox } from '../../hooks/useOutbox';
+import { isFormOpen, isFormOverdue, isFormReturned } from '../../lib/forms';
+
+// The navigation bar of a small phone cuts a longer title.
+const MAX_BAR_TITLE_LENGTH = 26;
+
+function LockedStatus({ form }) {
+  const { t } = useTranslation();
+  const { formatTimeWithDate } = useFormatters();
+  const sentText = form.submittedAt && t('tasks.sentAt', { time: formatTimeWithDate(form.submittedAt) });
+
+  if (form.isSubmissionWaiting) {
+    return <Callout tone="neutral" title={t('tasks.submittedOnPhone')} message={t('tasks.waitingHelp')} />;
+  }
+  const isAccepted = form.status === 'accepted';
+  return (
+    <Callout
+      tone={isAccepted ? 'success' : 'info'}
+      icon={isAccepted ? undefined : 'lock-closed-outline'}
+      title={t([`tasks.status.${form.status}`, 'tasks.status.unknown'])}
+      message={[sentText, t(isAccepted ? 'tasks.acceptedHelp' : 'tasks.lockedHelp')].filter(Boolean).join(' ')}
+    />
+  );
+}
+
+/** What the user has to know before the first question. */
+export function FormHeader({ form }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const outbox = useOutbox();
+  const today = useToday();
+  const { title } = form.template;
+  const isOpen = isFormOpen(form);
+
+  return (
+    <>
+      {title.length > MAX_BAR_TITLE_LENGTH && (
+        <Text variant="subtitle" role="heading">
+          {title}
+        </Text>
+      )}
+      {!isOpen && <LockedStatus form={form} />}
+      {form.write?.status === 'refused' && (
+        <WriteStatus item={form.write}>
+          {!isOpen && <TextButton label={t('outbox.dismiss')} onPress={() => outbox.discard(form.write.id)} />}
+        </WriteStatus>
+      )}
+      {isFormReturned(form) && (
+        <Callout tone="warning" icon="arrow-undo-outline" title={t('tasks.returned')} message={form.staffComment} />
+      )}
+      {isFormOverdue(form, today) && (
+        <Text variant="small" color="secondary">
+          <Text variant="smallStrong" color="danger">
+            {t('tasks.overdue', { date: formatShortDate(form.dueDate) })}
+          </Text>
+          {` · ${t('tasks.overdueHelp')}`}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useLayoutEffect } from 'react';
+
+import { MissingRecord } from '../../components/QueryPlaceholder';
+import { QueryScreen } from '../../components/Screen';
+import { useForms } from '../../hooks/useForms';
+import { isFormOpen } from '../../lib/forms';
+import { FormEditor } from './FormEditor';
+
+export function TaskScreen({ navigation, route }) {
+  const formsQuery = useForms();
+  const form = formsQuery.data?.find(({ id }) => id === route.params.formId);
+  const title = form?.template.title;
+
+  useLayoutEffect(() => {
+    if (title) {
+      navigation.setOptions({ title });
+    }
+  }, [navigation, title]);
+
+  if (!form) {
+    return <QueryScreen query={formsQuery}>{() => <MissingRecord />}</QueryScreen>;
+  }
+  // The office can replace the template of a form that has not been started, which leaves the revision as it is.
+  const fieldKeys = form.template.fields.map(({ key }) => key);
+  const editorKey = [form.id, form.revision, isFormOpen(form), ...fieldKeys].join();
+  return <FormEditor key={editorKey} form={form} onRefresh={formsQuery.refetch} />;
+}
