@@ -1,4 +1,5 @@
 import { countDaysBetween, DAY_MS } from './dates';
+import { hasRemainingTravel } from './travel';
 
 const UPCOMING_STATUSES = ['proposed', 'confirmed', 'joining'];
 // Mirrors the period for which the server keeps the joining flag.
@@ -28,6 +29,15 @@ export function findHomeboundAssignment(assignments, today) {
 /** Returns the active assignments and the homebound one, in the order in which the user serves them. */
 export function selectJoiningAssignments(assignments, today) {
   return [findHomeboundAssignment(assignments, today), ...selectActiveAssignments(assignments)].filter(Boolean);
+}
+
+/** Returns the assignment with assignmentId, or else the first one that is not over. */
+export function pickAssignment(assignments, { assignmentId, today }) {
+  return (
+    assignments.find(({ id }) => id === assignmentId) ??
+    assignments.find((assignment) => assignment.status !== 'completed' || hasRemainingTravel(assignment, today)) ??
+    assignments[0]
+  );
 }
 
 /** Returns 'onboard', 'homebound' or 'next'. */

@@ -1,5 +1,19 @@
 import { getExpiry } from './expiry';
 
+const RECORD_ICONS = {
+  medical_exam: 'medkit-outline',
+  vaccination: 'shield-checkmark-outline',
+  fitness: 'fitness-outline',
+};
+
+export function getHealthRecordIcon(kind) {
+  return RECORD_ICONS[kind] ?? 'pulse-outline';
+}
+
+export function getHealthRecordName({ kind, title }, t) {
+  return title || t([`health.kinds.${kind}`, 'health.kinds.other']);
+}
+
 /** Titles that differ only in case or spacing name the same thing. */
 export function normalizeTitle(title) {
   return (title ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
@@ -23,6 +37,19 @@ export function markSupersededRecords(healthRecords) {
       seenKeys.add(getSeriesKey(record));
       return { ...record, isSuperseded };
     });
+}
+
+/** Returns the records by section: vaccination, fitness, other and superseded. The newest medical_exam is in none. */
+export function groupHealthRecords(healthRecords) {
+  const groups = { vaccination: [], fitness: [], other: [], superseded: [] };
+  for (const record of markSupersededRecords(healthRecords)) {
+    if (record.isSuperseded) {
+      groups.superseded.push(record);
+    } else if (record.kind !== 'medical_exam') {
+      (groups[record.kind] ?? groups.other).push(record);
+    }
+  }
+  return groups;
 }
 
 /** Returns 'unfit', 'expired', 'expiring' or 'valid'. */

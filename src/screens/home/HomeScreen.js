@@ -1,16 +1,75 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '../../components/Screen';
+import { NotificationPrompt } from '../../components/NotificationPrompt';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../hooks/useCalendar';
+import { useCombinedQuery } from '../../hooks/useCombinedQuery';
+import { useContractWarnings } from '../../hooks/useContractWarnings';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useForms } from '../../hooks/useForms';
+import { useNotices } from '../../hooks/useNotices';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import { useResource } from '../../hooks/useResource';
+import { useFlag, useUser } from '../../hooks/useUser';
+import { listAttentionItems } from '../../lib/attention';
+import { getGreetingName } from '../../lib/greeting';
+import { ShipTimeClearOffer } from '../voyage/ShipTimeClearOffer';
+import { AssignmentCards } from './AssignmentCards';
+import { AttentionSection } from './AttentionSection';
+import { FirstSteps, WelcomeCard } from './FirstSteps';
+import { MetricGrid } from './MetricGrid';
+import { NoticeBell } from './NoticeBell';
+import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const heading = { overline: useFormatters().formatDate(useToday(), 'dddd D MMMM'), title: t('home.title') };
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const isPending = useUser().approvalStatus === 'pending';
+  const canViewAssignments = useFlag('joining');
+  const canViewNotices = useFlag('notices');
+  const profile = useResource('profile');
+  const notices = useNotices();
+  const assignments = useResource('assignments');
+  const documents = useDocuments();
+  const forms = useForms();
+  const healthRecords = useResource('healthRecords');
+  const attentionQuery = useCombinedQuery({ assignments, documents, forms, healthRecords });
+
+  const attentionItems = listAttentionItems({
+    outboxItems: useOutboxItems(),
+    forms: forms.data ?? [],
+    documents: documents.data ?? [],
+    healthRecords: healthRecords.data ?? [],
+    warnings: useContractWarnings(),
+    today,
+  });
+  const hasNoDocuments = documents.data?.length === 0;
+  const name = getGreetingName(profile.data?.fullName ?? '');
+  const heading = {
+    overline: formatDate(today, 'dddd D MMMM'),
+    title: name ? t('home.greeting', { name }) : t('home.greetingWithoutName'),
+    action: canViewNotices && <NoticeBell unreadCount={notices.data?.unreadCount} />,
+  };
+
   return (
-    <QueryScreen query={useResource('profile')} heading={heading}>
-      {() => null}
-    </QueryScreen>
+    <Screen
+      heading={heading}
+      onRefresh={() => Promise.all([attentionQuery, notices, profile].map((query) => query.refetch()))}
+    >
+      {(isPending || (hasNoDocuments && !canViewAssignments)) && <WelcomeCard isPending={isPending} />}
+      {canViewAssignments && !assignments.data && !assignments.error && <Skeleton rowCount={2} />}
+      {assignments.data && <AssignmentCards assignments={assignments.data} />}
+      <ShipTimeClearOffer />
+      <MetricGrid forms={forms.data} documents={documents.data} notices={notices.data} />
+      {(attentionItems.length > 0 || !hasNoDocuments || !attentionQuery.data) && (
+        <AttentionSection items={attentionItems} query={attentionQuery} />
+      )}
+      {hasNoDocuments && <FirstSteps />}
+      <Shortcuts />
+      <NotificationPrompt />
+    </Screen>
   );
 }

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../components/Card';
+import { HeroCard } from '../../components/HeroCard';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+
+// Every user holds the flags of these screens.
+const STEPS = [
+  { name: 'document', icon: 'document-attach-outline', screen: 'AddDocument' },
+  { name: 'profile', icon: 'person-outline', screen: 'Profile' },
+  { name: 'vacancies', icon: 'briefcase-outline', screen: 'Vacancies' },
+];
+
+/** Takes the assignment card's position for a user who awaits approval or has no documents. */
+export function WelcomeCard({ isPending }) {
+  const { t } = useTranslation();
+  const key = isPending ? 'home.pending' : 'home.welcome';
+  return <HeroCard overline={t(`${key}.overline`)} title={t(`${key}.title`)} subtitle={t(`${key}.message`)} />;
+}
+
+export function FirstSteps() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <Section title={t('home.firstSteps')}>
+      <RowGroup>
+        {STEPS.map(({ name, icon, screen }) => (
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`home.steps.${name}.title`)}
+            subtitle={t(`home.steps.${name}.help`)}
+            onPress={() => openScreen(screen)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
