@@ -9,3 +9,16 @@ export function fetchProfile(api, config) {
 export function fetchSeaService(api, config) {
   return api.get('/sea-service', config);
 }
+
+/**
+ * @param {Schemas['PatchedProfileEditsRequest']} edits
+ * @returns {Promise<Schemas['Profile']>}
+ */
+export function editProfile(api, edits, config) {
+  return api.send('PATCH', '/profile', edits, config);
+}
+
+/** @returns {Promise<Schemas['Profile']>} */
+export function setAvailability(api, availableFrom, config) {
+  return api.send('PUT', '/profile/availability', { availableFrom }, config);
+}

@@ -1,1 +1,3 @@
-export const helpRoutes = [];
+import { HelpScreen } from './HelpScreen';
+
+export const helpRoutes = [{ name: 'Help', component: HelpScreen, titleKey: 'help.title' }];
