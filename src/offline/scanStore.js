@@ -6,10 +6,17 @@ import { fetchDocumentFile } from '../services/documents';
 /**
  * The files of documents on this phone, each named by its file key, which changes with its content. Every view of a
  * scan reads from here, so a file is downloaded once and is deleted with directory when the session ends.
- * The store holds { storedKeys, receivedBytes: { [fileKey]: count }, isPackDownloading, packError }.
+ * The store holds { storedKeys, receivedBytes, errors, isPackDownloading, packError }. receivedBytes, for the files
+ * being downloaded, and errors are keyed by file key.
  */
 export function createScanStore({ api, files, directory }) {
-  const store = createStore(() => ({ storedKeys: [], receivedBytes: {}, isPackDownloading: false, packError: null }));
+  const store = createStore(() => ({
+    storedKeys: [],
+    receivedBytes: {},
+    errors: {},
+    isPackDownloading: false,
+    packError: null,
+  }));
   const downloads = new Map();
   const pendingWrites = new Set();
   const openedArchivedIds = new Set();
@@ -30,17 +37,24 @@ export function createScanStore({ api, files, directory }) {
     store.setState(({ storedKeys }) => ({ storedKeys: [...new Set([...storedKeys, fileKey])] }));
   }
 
-  async function runDownload({ documentId, index, fileKey }, signal) {
-    const onDownloadProgress = ({ loaded }) =>
-      store.setState(({ receivedBytes }) => ({ receivedBytes: { ...receivedBytes, [fileKey]: loaded } }));
-    try {
-      await storeFile(fileKey, await fetchDocumentFile(api, { documentId, index }, { signal, onDownloadProgress }));
-    } finally {
-      downloads.delete(fileKey);
-      store.setState(({ receivedBytes: { [fileKey]: _count, ...receivedBytes } }) => ({ receivedBytes }));
-    }
+  function setFileState(fileKey, { receivedCount, error }) {
+    store.setState(({ receivedBytes: { [fileKey]: _count, ...receivedBytes }, errors }) => ({
+      receivedBytes: receivedCount === undefined ? receivedBytes : { ...receivedBytes, [fileKey]: receivedCount },
+      errors: { ...errors, [fileKey]: error },
+    }));
   }
 
+  async function runDownload({ documentId, index, fileKey }, signal) {
+    const onDownloadProgress = ({ loaded }) => setFileState(fileKey, { receivedCount: loaded });
+    const error = await fetchDocumentFile(api, { documentId, index }, { signal, onDownloadProgress })
+      .then((bytes) => storeFile(fileKey, bytes))
+      .catch((downloadError) => downloadError);
+    downloads.delete(fileKey);
+    setFileState(fileKey, { error });
+    return error;
+  }
+
+  /** Resolves with the error, if there is one. */
   async function downloadFile(document, index) {
     const fileKey = document.fileKeys[index];
     if (document.archivedAt) {
@@ -50,8 +64,9 @@ export function createScanStore({ api, files, directory }) {
       const controller = new AbortController();
       const completion = runDownload({ documentId: document.id, index, fileKey }, controller.signal);
       downloads.set(fileKey, { controller, completion });
+      setFileState(fileKey, { receivedCount: 0 });
     }
-    await downloads.get(fileKey)?.completion;
+    return downloads.get(fileKey)?.completion;
   }
 
   return {
@@ -72,10 +87,7 @@ export function createScanStore({ api, files, directory }) {
         for (const index of document.fileKeys.keys()) {
           // One file that the server lacks must not keep the others from the phone.
           if (!isPackStopped && !packError?.isUnreachable) {
-            packError = await downloadFile(document, index).then(
-              () => packError,
-              (error) => error,
-            );
+            packError = (await downloadFile(document, index)) ?? packError;
           }
         }
       }

@@ -31,6 +31,10 @@ export function createUploadDrafts({ device, drafts, outbox, directory }) {
   }
 
   async function removeUnusedFiles() {
+    // An entry that could not be read at this launch may name any of the files.
+    if ([drafts.store, outbox.itemStore].some((store) => store.getState().damagedNames.length > 0)) {
+      return;
+    }
     const usedPaths = [
       ...getAllDrafts().flatMap(({ pages }) => pages),
       ...outbox.getItems().flatMap(({ attachments }) => attachments),

@@ -1,0 +1,79 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { useDevice } from '../../hooks/useAppContext';
+import { useFileUri } from '../../hooks/useScans';
+import { calculateRegionZoom, fitPage, MAX_ZOOM } from '../../lib/pageZoom';
+import { createStylesHook } from '../../theme';
+import { UnreadableScan } from './ScanPlaceholder';
+
+const A4_ASPECT_RATIO = 210 / 297;
+const HIGHLIGHT_MARGIN = 0.008;
+
+const toPercent = (fraction) => `${100 * fraction}%`;
+
+function getHighlightBox({ x, y, width, height }) {
+  return {
+    left: toPercent(x - HIGHLIGHT_MARGIN),
+    top: toPercent(y - HIGHLIGHT_MARGIN),
+    width: toPercent(width + 2 * HIGHLIGHT_MARGIN),
+    height: toPercent(height + 2 * HIGHLIGHT_MARGIN),
+  };
+}
+
+/** One page of a stored file, filling its parent. With region, it zooms to that part of the page and outlines it. */
+export function PageView({ path, isPdf, pageIndex, region }) {
+  const styles = useStyles();
+  const { PdfPage } = useDevice().media;
+  const uri = useFileUri(path);
+  const [frame, setFrame] = useState({ width: 1, height: 1, isMeasured: false });
+  const [aspectRatio, setAspectRatio] = useState(A4_ASPECT_RATIO);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const page = fitPage(frame, aspectRatio);
+  const { scale, x, y } = calculateRegionZoom({ frame, page, region });
+  // The page is laid out at full zoom and scaled down, so that a zoomed region is sharp.
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(x) }, { translateY: withTiming(y) }, { scale: withTiming(scale / MAX_ZOOM) }],
+  }));
+  const handleLoad = ({ width, height }) => width > 0 && height > 0 && setAspectRatio(width / height);
+  const handleError = () => setIsUnreadable(true);
+
+  if (isUnreadable) {
+    return <UnreadableScan />;
+  }
+  return (
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame({ ...layout, isMeasured: true })}
+      style={[StyleSheet.absoluteFill, styles.frame]}
+    >
+      {uri && frame.isMeasured && (
+        <Animated.View style={[{ width: page.width * MAX_ZOOM, height: page.height * MAX_ZOOM }, zoomStyle]}>
+          {isPdf ? (
+            <PdfPage uri={uri} pageIndex={pageIndex} onLoad={handleLoad} onError={handleError} />
+          ) : (
+            <Image
+              source={uri}
+              cachePolicy="memory"
+              contentFit="contain"
+              accessibilityLabel=""
+              onLoad={({ source }) => handleLoad(source)}
+              onError={handleError}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {region && (
+            <View style={[styles.highlight, getHighlightBox(region), { borderWidth: (2 * MAX_ZOOM) / scale }]} />
+          )}
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  highlight: { position: 'absolute', borderRadius: 8, borderColor: colors.hero },
+}));
