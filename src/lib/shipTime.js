@@ -6,6 +6,13 @@ export function roundShipOffset(offsetMinutes) {
   return Math.round(offsetMinutes / SHIP_OFFSET_STEP_MINUTES) * SHIP_OFFSET_STEP_MINUTES;
 }
 
+/** Returns the offset that shows the same time on the other side of the date line, or null if it is out of range. */
+export function getOffsetAcrossDateLine(offsetMinutes) {
+  const newOffsetMinutes = offsetMinutes + (offsetMinutes > 0 ? -24 : 24) * 60;
+  const isInRange = newOffsetMinutes >= MIN_SHIP_OFFSET_MINUTES && newOffsetMinutes <= MAX_SHIP_OFFSET_MINUTES;
+  return isInRange ? newOffsetMinutes : null;
+}
+
 /** The stored value. It records each assignment's status, so that only a later completion raises the offer to clear. */
 export function createShipTime(offsetMinutes, assignments = []) {
   return { offsetMinutes, assignmentStatuses: Object.fromEntries(assignments.map(({ id, status }) => [id, status])) };
