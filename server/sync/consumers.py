@@ -16,7 +16,6 @@ AUTHENTICATION_TIMEOUT_SECONDS = 20
 UNAUTHORISED_CLOSE_CODE = 4401
 
 
-@database_sync_to_async
 def read_digest(user_id: UUID) -> str:
     return str(CurrentUserSerializer(User.objects.get(pk=user_id)).data["digest"])
 
@@ -49,7 +48,8 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
             for group_name in self.groups:
                 await self.channel_layer.group_add(group_name, self.channel_name)
             # Read after subscribing: if it equals the digest of the client's last /me, no change was missed.
-            await self.send_json({"type": "ready", "digest": await read_digest(session.user_id)})
+            digest = await database_sync_to_async(read_digest)(session.user_id)
+            await self.send_json({"type": "ready", "digest": digest})
 
     async def forward_change(self, event: dict[str, str]) -> None:
         # The end of a session is always published to the user's group, so company events need no query.
