@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import SignatureView from 'react-native-signature-canvas';
 
 // The library's own page requests two images named "null". This one has none, and its policy forbids any load.
-// The library sizes the bitmap by devicePixelRatio; a cap of 2 keeps the PNG far below the server's limit.
+// The library sizes the bitmap by devicePixelRatio; a cap keeps a signature's PNG small enough for a slow link.
 function buildPage(script) {
   return `<!doctype html>
 <html>
@@ -17,7 +17,7 @@ body { -webkit-user-select: none; user-select: none; touch-action: none; }
 </head>
 <body>
 <div id="signature-pad"><canvas></canvas></div>
-<script>window.devicePixelRatio = Math.min(window.devicePixelRatio, 2);</script>
+<script>window.devicePixelRatio = Math.min(window.devicePixelRatio, 1.5);</script>
 <script>${script}</script>
 </body>
 </html>`;

@@ -52,7 +52,9 @@ export function useFormEditor(form) {
   }, [isOpen, subscribe, storeLocalDraft]);
 
   useEffect(() => {
-    convertFieldErrors(fields, refusal?.fields).forEach(({ name, code }) => setError(name, { type: code }));
+    convertFieldErrors(fields, refusal?.fields).forEach(({ name, code }, index) =>
+      setError(name, { type: code }, { shouldFocus: index === 0 }),
+    );
   }, [fields, refusal, setError]);
 
   async function enqueueInput(type, extraPayload) {

@@ -39,6 +39,16 @@ const scenes = [
     },
   },
   {
+    name: 'first-invalid-field',
+    email,
+    height: 560,
+    async run(tools) {
+      await openForm(tools, 'Pre-joining');
+      await tools.press('tasks.submit');
+      await tools.waitForText('fieldErrors.required');
+    },
+  },
+  {
     name: 'signing',
     email,
     async run(tools) {

@@ -54,7 +54,13 @@ export function SignatureField({ formId, fieldKey, value, onChange, isReadOnly, 
           style={[boxStyle, Boolean(imageUrl) && styles.paper]}
         >
           {imageUrl ? (
-            <Image source={{ uri: imageUrl }} alt="" cachePolicy="none" contentFit="scale-down" style={styles.image} />
+            <Image
+              source={{ uri: imageUrl }}
+              accessibilityLabel={label}
+              cachePolicy="none"
+              contentFit="scale-down"
+              style={styles.image}
+            />
           ) : (
             <>
               <Icon name="checkmark-circle" size={24} color="success" />
