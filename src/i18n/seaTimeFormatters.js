@@ -22,7 +22,9 @@ export function createSeaTimeFormatters({ t, formatDate }) {
         return t(dayCount > 0 ? 'seaTime.since' : 'seaTime.from', { date: formatDate(signOn) });
       }
       const isOneYear = signOn.slice(0, 4) === signOff.slice(0, 4);
-      return `${formatDate(signOn, isOneYear ? 'D MMM' : undefined)} – ${formatDate(signOff)}`;
+      const dates = [formatDate(signOn, isOneYear ? 'D MMM' : undefined), formatDate(signOff)];
+      // A line may break between the dates, but not inside one.
+      return dates.map((date) => date.replace(/ /g, '\u00a0')).join(' – ');
     },
   };
 }

@@ -115,16 +115,14 @@ describe('for any history', () => {
     rank: fc.constantFrom('Cadet', 'Bosun', 'Master'),
     vesselType: fc.constantFrom('Tanker', 'Ferry'),
   });
-  const historyArbitrary = fc
-    .array(contractArbitrary, { maxLength: 8 })
-    .map((entries) =>
-      entries.map(({ startOffset, length, ...fields }, index) =>
-        createContract(addDays(today, startOffset), length === null ? null : addDays(today, startOffset + length), {
-          id: `id-${index}`,
-          ...fields,
-        }),
-      ),
-    );
+  const historyArbitrary = fc.array(contractArbitrary, { maxLength: 8 }).map((entries) =>
+    entries.map(({ startOffset, length, ...fields }, index) =>
+      createContract(addDays(today, startOffset), length === null ? null : addDays(today, startOffset + length), {
+        id: `id-${index}`,
+        ...fields,
+      }),
+    ),
+  );
   const calendarDates = Array.from({ length: 2101 }, (_, index) => addDays(today, -index));
   const listServedDates = (contracts) =>
     calendarDates.filter((date) =>

@@ -11,7 +11,7 @@ const STYLE_SHEET = `
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { font: 10px/18px -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #0A0A0A; background: #FFFFFF }
-main { max-height: 1040px; padding: 36px 40px 0; overflow: hidden }
+main { max-height: 1040px; padding: 32px 40px 0; overflow: hidden }
 .clamped { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
   overflow-wrap: anywhere; text-align: left }
 .overline, h2 { font-size: 9px; font-weight: 700; letter-spacing: 1px; text-transform: uppercase; color: #0033A0 }
@@ -24,9 +24,9 @@ h1.long { font-size: 15px; line-height: 20px; -webkit-line-clamp: 3 }
 .totals { display: flex; justify-content: space-between }
 .totals section { width: 48% }
 h2 { height: 28px; padding-top: 10px; border-bottom: 1px solid #0A0A0A }
-.row { display: flex; align-items: center; height: 18px; border-bottom: 1px solid #E5E7EB; overflow: hidden }
+.row { display: flex; align-items: center; height: 20px; border-bottom: 1px solid #E5E7EB; overflow: hidden }
 .row div { padding-right: 6px; line-height: 16px; -webkit-line-clamp: 1 }
-.row .long { font-size: 7px; line-height: 8px; -webkit-line-clamp: 2 }
+.row .long { font-size: 8px; line-height: 9px; -webkit-line-clamp: 2 }
 .row .number { padding-right: 0; text-align: right; font-variant-numeric: tabular-nums }
 .header { font-weight: 700; color: #4B5563 }
 .summary { font-style: italic; background: #F1F3F5 }

@@ -157,6 +157,22 @@ test('sea time of several contracts is the same on Profile and Sea service', asy
   expect(screen.getAllByText('1 y 1 m', { includeHiddenElements: true })).toHaveLength(2);
 });
 
+test('both revalidation routes show as days, and the decision is left to the authority', async () => {
+  await openProfile({
+    contracts: [
+      [-400, -301],
+      [-39, null],
+    ],
+  });
+
+  await press('View all');
+  await press('STCW', 'tab');
+
+  expect(await screen.findByText('140 / 360')).toBeOnTheScreen();
+  expect(screen.getByText('40 / 90')).toBeOnTheScreen();
+  expect(screen.getByText(/Only the authority that issued your certificate decides/)).toBeOnTheScreen();
+});
+
 test('the PDF of service and certificates is shared offline, with markup in a name as text', async () => {
   const { app, user } = await openProfile({ fullName: 'Ayu <b>Lestari</b>', contracts: [[-100, -1]] });
   await server.office.putRecord('documents', {

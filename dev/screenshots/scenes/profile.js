@@ -44,7 +44,14 @@ const scenes = [
   },
   { name: 'loading', email, beforeSignIn: ({ stallRoute }) => stallRoute('/profile'), run: openRoute('Profile') },
   { name: 'error', email, beforeSignIn: ({ failRoute }) => failRoute('/profile'), run: openRoute('Profile') },
-  { name: 'sea-time', email, height: 1500, run: openRoute('SeaTime') },
+  ...['contracts', 'totals', 'revalidation'].map((view) => ({
+    name: `sea-time-${view}`,
+    email,
+    async run({ openScreen, press }) {
+      await openScreen('SeaTime');
+      await press(`seaTime.views.${view}`, 'tab');
+    },
+  })),
   { name: 'sea-time-empty', email: 'budi@example.com', run: openRoute('SeaTime') },
 ];
 

@@ -6,6 +6,7 @@ import { Callout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useDraft, usePreference } from '../../hooks/useFileStore';
 import { PROFILE_DRAFT_NAME } from '../../hooks/useProfile';
@@ -17,8 +18,8 @@ const NEXT_OF_KIN_FIELD_NAMES = ['nextOfKinName', 'nextOfKinRelation', 'nextOfKi
 
 const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
-/** Shows the accepted value as its title, and any proposed value of fieldNames beside the status of the change. */
-function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label }) {
+/** title and details are the accepted values. A proposed value of fieldNames shows below them, in place of label. */
+function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label, details }) {
   const { t } = useTranslation();
   const status = getChangeStatus(profile, fieldNames);
   const proposedText = joinParts(fieldNames.map((name) => profile.proposedValues[name])) || t('profile.removal');
@@ -27,9 +28,17 @@ function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label }) {
       icon={icon}
       title={title || emptyTitle}
       titleVariant={title ? 'bodyStrong' : 'body'}
-      alert={status && { text: t(`profile.status.${status}`), tone: STATUS_TONES[status] }}
-      subtitle={status ? proposedText : Boolean(title) && label}
-    />
+      subtitle={details || (!status && Boolean(title) && label)}
+    >
+      {status && (
+        <Text variant="small" color="secondary">
+          <Text variant="smallStrong" color={STATUS_TONES[status]}>
+            {t(`profile.status.${status}`)}
+          </Text>
+          {` · ${proposedText}`}
+        </Text>
+      )}
+    </Row>
   );
 }
 
@@ -97,7 +106,10 @@ export function ContactSection({ profile, onEdit }) {
           icon="people-outline"
           title={nextOfKinName || nextOfKinPhone}
           emptyTitle={t('profile.noNextOfKin')}
-          label={joinParts([t('profile.nextOfKin'), nextOfKinRelation, nextOfKinName && nextOfKinPhone])}
+          details={
+            Boolean(nextOfKinName || nextOfKinPhone) &&
+            joinParts([t('profile.nextOfKin'), nextOfKinRelation, nextOfKinName && nextOfKinPhone])
+          }
         />
         {getChangeStatus(profile, ['correctionNote']) && (
           <ReviewedRow

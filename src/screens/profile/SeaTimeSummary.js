@@ -49,55 +49,62 @@ function TotalsSection({ label, totals, totalDayCount }) {
   );
 }
 
-export function SeaTimeSummary({ seaTime }) {
+export function SeaTimeTotals({ seaTime: { totalsByRank, totalsByVesselType, totalDayCount } }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { formatCount, formatDays, formatDuration } = useSeaTimeFormatters();
-  const { totalDayCount, revalidationRoutes } = seaTime;
-
   return (
     <>
-      <HeroCard
-        overline={t('seaTime.total')}
-        title={formatDuration(totalDayCount)}
-        titleVariant="display"
-        facts={[
-          { label: t('seaTime.daysLabel'), value: formatCount(totalDayCount) },
-          { label: t('seaTime.contracts'), value: String(seaTime.contracts.length) },
-          { label: t('seaTime.vessels'), value: String(seaTime.vesselCount) },
-        ]}
-      />
-      <Section label={t('seaTime.revalidation')}>
-        <Card style={styles.card}>
-          {revalidationRoutes.map(({ id, dayCount, requiredDayCount, windowStart }) => (
-            <DayCountBar
-              key={id}
-              label={t(`seaTime.routes.${id}`)}
-              value={`${formatCount(dayCount)} / ${requiredDayCount}`}
-              fraction={dayCount / requiredDayCount}
-              caption={t('seaTime.routeProgress', {
-                days: formatDays(dayCount),
-                date: formatDate(windowStart),
-                requiredDayCount,
-              })}
-            />
-          ))}
-          <Divider />
-          <Text variant="small" color="secondary">
-            {t('seaTime.revalidationNote')}
-          </Text>
-        </Card>
-      </Section>
-      <TotalsSection label={t('seaTime.byRank')} totals={seaTime.totalsByRank} totalDayCount={totalDayCount} />
-      <TotalsSection
-        label={t('seaTime.byVesselType')}
-        totals={seaTime.totalsByVesselType}
-        totalDayCount={totalDayCount}
-      />
-      <Text variant="small" color="secondary">
-        {t('seaTime.method')}
-      </Text>
+      <TotalsSection label={t('seaTime.byRank')} totals={totalsByRank} totalDayCount={totalDayCount} />
+      <TotalsSection label={t('seaTime.byVesselType')} totals={totalsByVesselType} totalDayCount={totalDayCount} />
     </>
+  );
+}
+
+export function RevalidationProgress({ routes }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { formatCount, formatDays } = useSeaTimeFormatters();
+
+  return (
+    <Section label={t('seaTime.revalidation')}>
+      <Card style={styles.card}>
+        {routes.map(({ id, dayCount, requiredDayCount, windowStart }) => (
+          <DayCountBar
+            key={id}
+            label={t(`seaTime.routes.${id}`)}
+            value={`${formatCount(dayCount)} / ${requiredDayCount}`}
+            fraction={dayCount / requiredDayCount}
+            caption={t('seaTime.routeProgress', {
+              days: formatDays(dayCount),
+              date: formatDate(windowStart),
+              requiredDayCount,
+            })}
+          />
+        ))}
+        <Divider />
+        <Text variant="small" color="secondary">
+          {t('seaTime.revalidationNote')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+export function SeaTimeHero({ seaTime }) {
+  const { t } = useTranslation();
+  const { formatCount, formatDuration } = useSeaTimeFormatters();
+  const { totalDayCount } = seaTime;
+
+  return (
+    <HeroCard
+      overline={t('seaTime.total')}
+      title={formatDuration(totalDayCount)}
+      titleVariant="display"
+      facts={[
+        { label: t('seaTime.daysLabel'), value: formatCount(totalDayCount) },
+        { label: t('seaTime.contracts'), value: String(seaTime.contracts.length) },
+        { label: t('seaTime.vessels'), value: String(seaTime.vesselCount) },
+      ]}
+    />
   );
 }
 
