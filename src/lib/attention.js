@@ -53,7 +53,8 @@ function buildDocumentItem(document, { documents, warnings, today }) {
  * dayCount is the distance between date and today.
  */
 export function listAttentionItems({ outboxItems, forms, documents, healthRecords, warnings, today }) {
-  const getUrgencyIndex = ({ reason }) => REASONS_BY_URGENCY.indexOf(reason);
+  // A document's contract warning precedes a health record's: a passport takes longer to renew than a vaccination.
+  const getUrgencyIndex = ({ reason, healthRecord }) => REASONS_BY_URGENCY.indexOf(reason) + (healthRecord ? 1 : 0);
   return [
     ...outboxItems
       .filter(({ status }) => status === 'refused')

@@ -28,7 +28,7 @@ function describeRecord({ reason, form, document, healthRecord, warning }, t) {
       };
 }
 
-function getSubtitle({ reason, date, outboxItem, document, warning, hasReplacement }, { t, formatDate, formatError }) {
+function getSubtitle({ reason, date, outboxItem, document, hasReplacement }, { t, formatDate, formatError }) {
   switch (reason) {
     case 'refused':
       return formatError(outboxItem.refusal);
@@ -37,8 +37,6 @@ function getSubtitle({ reason, date, outboxItem, document, warning, hasReplaceme
     case 'expired':
     case 'expiring':
       return hasReplacement ? t('home.renewalSent') : formatDate(date);
-    case 'contract':
-      return t(`validity.reasons.${warning.kind}`);
     default:
       return undefined;
   }
@@ -67,9 +65,11 @@ export function AttentionRow({ item }) {
       subtitle={getSubtitle(item, { t, ...formatters })}
       onPress={() => openScreen(screen, params)}
     >
-      {reason === 'expiring' && warning && (
+      {warning && reason !== 'expired' && (
         <Text variant="small" color="secondary">
-          {t('home.renewFor', { warningText: getWarningText(warning), vesselName: warning.vesselName })}
+          {reason === 'contract'
+            ? t(`validity.reasons.${warning.kind}`)
+            : t('home.renewFor', { warningText: getWarningText(warning) })}
         </Text>
       )}
     </Row>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card';
-import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -12,13 +11,6 @@ const STEPS = [
   { name: 'profile', icon: 'person-outline', screen: 'Profile' },
   { name: 'vacancies', icon: 'briefcase-outline', screen: 'Vacancies' },
 ];
-
-/** Takes the assignment card's position for a user who awaits approval or has no documents. */
-export function WelcomeCard({ isPending }) {
-  const { t } = useTranslation();
-  const key = isPending ? 'home.pending' : 'home.welcome';
-  return <HeroCard overline={t(`${key}.overline`)} title={t(`${key}.title`)} subtitle={t(`${key}.message`)} />;
-}
 
 export function FirstSteps() {
   const { t } = useTranslation();

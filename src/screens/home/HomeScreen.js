@@ -12,22 +12,22 @@ import { useForms } from '../../hooks/useForms';
 import { useNotices } from '../../hooks/useNotices';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useResource } from '../../hooks/useResource';
-import { useFlag, useUser } from '../../hooks/useUser';
+import { useFlag } from '../../hooks/useUser';
 import { listAttentionItems } from '../../lib/attention';
 import { getGreetingName } from '../../lib/greeting';
 import { ShipTimeClearOffer } from '../voyage/ShipTimeClearOffer';
 import { AssignmentCards } from './AssignmentCards';
 import { AttentionSection } from './AttentionSection';
-import { FirstSteps, WelcomeCard } from './FirstSteps';
+import { FirstSteps } from './FirstSteps';
 import { MetricGrid } from './MetricGrid';
 import { NoticeBell } from './NoticeBell';
 import { Shortcuts } from './Shortcuts';
+import { StatusCard } from './StatusCard';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const isPending = useUser().approvalStatus === 'pending';
   const canViewAssignments = useFlag('joining');
   const canViewNotices = useFlag('notices');
   const profile = useResource('profile');
@@ -59,7 +59,7 @@ export function HomeScreen() {
       heading={heading}
       onRefresh={() => Promise.all([attentionQuery, notices, profile].map((query) => query.refetch()))}
     >
-      {(isPending || (hasNoDocuments && !canViewAssignments)) && <WelcomeCard isPending={isPending} />}
+      {!canViewAssignments && <StatusCard documents={documents.data} />}
       {canViewAssignments && !assignments.data && !assignments.error && <Skeleton rowCount={2} />}
       {assignments.data && <AssignmentCards assignments={assignments.data} />}
       <ShipTimeClearOffer />

@@ -12,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSelectedAssignment } from '../../hooks/useSelectedAssignment';
 import { selectJoiningAssignments } from '../../lib/assignments';
 import { space } from '../../theme';
+import { ScanDownloadCard } from '../documents/ScanDownloadCard';
 import { StepTimeline } from './StepTimeline';
 import { TravelDetails } from './TravelDetails';
 
@@ -55,6 +56,7 @@ function AssignmentDetails({ assignment }) {
         <Callout tone="neutral" title={t('joining.noTravel')} message={t('joining.noTravelHelp')} />
       )}
       <TravelDetails assignment={assignment} />
+      <ScanDownloadCard />
       {!isPreparing && status !== 'completed' && timeline}
     </>
   );

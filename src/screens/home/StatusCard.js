@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeroCard } from '../../components/HeroCard';
+import { Icon } from '../../components/Icon';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useUser } from '../../hooks/useUser';
+
+/** Replaces the assignment cards for a user without the joining flag. documents is undefined until loaded. */
+export function StatusCard({ documents }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const getText = (name) => ({
+    overline: t(`home.${name}.overline`),
+    title: t(`home.${name}.title`),
+    subtitle: t(`home.${name}.message`),
+  });
+
+  if (useUser().approvalStatus === 'pending') {
+    return <HeroCard {...getText('pending')} />;
+  }
+  if (documents?.length === 0) {
+    return <HeroCard {...getText('welcome')} />;
+  }
+  return (
+    <HeroCard
+      {...getText('unassigned')}
+      aside={<Icon name="arrow-forward" size={24} color="onHero" />}
+      onPress={() => openScreen('Vacancies')}
+    />
+  );
+}
