@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useDevice } from '../hooks/useAppContext';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { buildEmailUrl, buildPhoneUrl } from '../lib/phones';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ const CONTACT_KINDS = {
 export function ContactRow({ phone, email, title, subtitle, icon }) {
   const { t } = useTranslation();
   const { system, haptics } = useDevice();
+  const isNarrow = useIsNarrow();
   const [hasFailed, setHasFailed] = useState(false);
   const kind = phone ? 'phone' : 'email';
   const address = phone || email;
@@ -37,7 +39,7 @@ export function ContactRow({ phone, email, title, subtitle, icon }) {
 
   return (
     <Row
-      icon={icon ?? CONTACT_KINDS[kind].icon}
+      icon={isNarrow ? undefined : (icon ?? CONTACT_KINDS[kind].icon)}
       title={title || address}
       subtitle={[subtitle, title && address].filter(Boolean).join(' · ')}
       label={[t(`contact.${kind}.label`, { address }), title, subtitle].filter(Boolean).join(', ')}

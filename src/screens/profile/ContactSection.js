@@ -10,13 +10,15 @@ import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useDraft, usePreference } from '../../hooks/useFileStore';
 import { PROFILE_DRAFT_NAME } from '../../hooks/useProfile';
+import { isValidPhone } from '../../lib/phones';
 import { getChangeStatus } from '../../lib/profile';
 import { space } from '../../theme';
 
 const STATUS_TONES = { waiting: 'info', pending: 'warning' };
 const NEXT_OF_KIN_FIELD_NAMES = ['nextOfKinName', 'nextOfKinRelation', 'nextOfKinPhone'];
 
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+const preventPhoneWrap = (text) => (isValidPhone(text) ? text.replace(/ /g, '\u00a0') : text);
+const joinParts = (parts) => parts.filter(Boolean).map(preventPhoneWrap).join(' · ');
 
 /** title and details are the accepted values. A proposed value of fieldNames shows below them, in place of label. */
 function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label, details }) {

@@ -17,7 +17,7 @@ export function ContractRow({ contract, isDetailed = false }) {
     <Row
       icon={isNarrow ? undefined : 'boat-outline'}
       title={vesselName}
-      subtitle={isDetailed ? `${rank} · ${vesselType}\n${period}` : `${rank} · ${period}`}
+      subtitle={isDetailed ? `${rank} · ${vesselType}\n${period}` : [rank, period].join(isNarrow ? '\n' : ' · ')}
       trailing={
         <Text variant="monoSmall" color="secondary" aria-label={formatDays(dayCount)}>
           {t('seaTime.duration.days', { days: dayCount })}
