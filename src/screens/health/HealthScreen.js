@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AssignmentSwitcher } from '../../components/AssignmentSwitcher';
-import { Callout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { PartPlaceholder } from '../../components/PartPlaceholder';
 import { QueryList } from '../../components/QueryList';
 import { Row } from '../../components/Row';
@@ -64,12 +64,7 @@ export function HealthScreen() {
       renderItem={(record) => <HealthRecordRow record={record} warning={warnings[record.id]} />}
       emptyState={
         healthRecords.length > 0 ? null : (
-          <Callout
-            tone="neutral"
-            icon="pulse-outline"
-            title={t('health.noRecords')}
-            message={t('health.noRecordsHelp')}
-          />
+          <EmptyState icon="pulse-outline" title={t('health.noRecords')} message={t('health.noRecordsHelp')} />
         )
       }
     />

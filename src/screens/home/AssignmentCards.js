@@ -102,6 +102,10 @@ function NextAssignmentCard({ assignment, titleVariant, isSecondary, onPress }) 
 
 function HomeboundCard({ assignment, onPress }) {
   const { t } = useTranslation();
+  const { travelLegs, hotel, portAgent } = assignment;
+  if (travelLegs.length === 0 && !hotel && !portAgent) {
+    return null;
+  }
   return (
     <RowGroup>
       <Row
