@@ -12,6 +12,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from assignments.renewals import find_renewals
+from core.errors import build_field_error
 from core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from core.models import BaseModel, CompanyRecord
 from documents.models import Document
@@ -29,10 +30,6 @@ get_time_zone_names = cache(available_timezones)
 def validate_time_zone(name: str) -> None:
     if name not in get_time_zone_names():
         raise ValidationError("Expected an IANA time zone, such as Asia/Jakarta.", code="unknown_time_zone")
-
-
-def build_field_error(field_name: str, message: str, *, code: str) -> ValidationError:
-    return ValidationError({field_name: ValidationError(message, code=code)})
 
 
 class Assignment(CompanyRecord):

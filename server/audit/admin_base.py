@@ -18,8 +18,7 @@ from django.template.response import TemplateResponse
 from django.urls import URLPattern, path, reverse
 from django.utils.http import urlencode
 
-from accounts.models import User
-from audit.services import record_audit_entry
+from audit.services import get_crew_member, record_audit_entry
 from core.errors import ApiError, InvalidTransitionError, StaleRevisionError
 from core.limits import MAX_TEXT_LENGTH
 
@@ -60,12 +59,9 @@ class AuditedAdmin(admin.ModelAdmin):
     formfield_overrides = {models.JSONField: {"encoder": IndentedJsonEncoder}}
     show_full_result_count = False
 
-    def get_crew_member(self, record: Any) -> User | None:
-        return record if isinstance(record, User) else getattr(record, "user", None)
-
     def record_action(self, request: HttpRequest, action: str, record: models.Model) -> None:
         actor = f"staff:{request.user.get_username()}"
-        record_audit_entry(actor=actor, action=action, record=record, user=self.get_crew_member(record))
+        record_audit_entry(actor=actor, action=action, record=record, user=get_crew_member(record))
 
     def log_addition(self, request: HttpRequest, obj: Any, message: Any) -> Any:
         self.record_action(request, "create", obj)
@@ -85,7 +81,7 @@ class AuditedAdmin(admin.ModelAdmin):
         record = super().get_object(request, object_id, from_field)
         if record and request.method == "POST" and connection.in_atomic_block:
             # The change form saves every column, so it must not interleave with a crew member's write.
-            record.refresh_from_db(from_queryset=self.model._base_manager.select_for_update())
+            record.refresh_from_db(from_queryset=self.model._base_manager.select_for_update(no_key=True))
         return record
 
     def get_viewable_record(self, request: HttpRequest, object_id: str) -> Any:
@@ -168,7 +164,7 @@ class AuditedAdmin(admin.ModelAdmin):
         context = {
             **self.admin_site.each_context(request),
             "title": f"{action_label} {self.opts.verbose_name}",
-            "subtitle": record and f"{record} – {self.get_crew_member(record)}",
+            "subtitle": record and f"{record} – {get_crew_member(record)}",
             "action_label": action_label,
             "adminform": admin_form,
             "media": self.media + admin_form.media,

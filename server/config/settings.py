@@ -56,7 +56,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
-    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "core.middleware.StaticFilesMiddleware",
     "core.middleware.JsonGZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -174,6 +174,7 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-uploads": {"task": "documents.tasks.delete_expired_uploads", "schedule": 3600},
     "record-heartbeat": {"task": "operations.tasks.record_heartbeat", "schedule": 30},
     "delete-expired-records": {"task": "operations.tasks.delete_expired_records", "schedule": timedelta(hours=1)},
+    "delete-orphaned-files": {"task": "operations.tasks.delete_orphaned_files", "schedule": timedelta(days=1)},
     "announce-scheduled-versions": {"task": "sync.tasks.announce_scheduled_versions", "schedule": 60},
 }
 
@@ -181,7 +182,8 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthCheckedJsonParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.ApiJsonParser"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.negotiation.JsonOnlyNegotiation",
     "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
     "DEFAULT_METADATA_CLASS": None,
     # A ship's whole crew shares one IP address.

@@ -51,6 +51,11 @@ class RetryLaterError(ApiError):
         self.wait = math.ceil(retry_after_seconds)
 
 
+def build_field_error(field_name: str, message: str, *, code: str | None) -> DjangoValidationError:
+    """Return a model's or service's refusal of one field, which the admin and both APIs can show beside it."""
+    return DjangoValidationError({field_name: DjangoValidationError(message, code=code)})
+
+
 def escape_surrogates(text: str) -> str:
     """An error can quote its input, and JSON input can hold a lone surrogate, which UTF-8 cannot encode."""
     return text.encode(errors="backslashreplace").decode()

@@ -5,5 +5,7 @@ MAX_DOCUMENT_BODY_BYTES = 80 * MEGABYTE
 MAX_TEXT_LENGTH = 10_000
 MAX_NAME_LENGTH = 200
 
-# For each server process.
+# For each server process. Mail and document requests have their own limits, beside the general one.
 MAX_CONCURRENT_REQUEST_COUNT = 16
+MAX_CONCURRENT_MAIL_COUNT = 8
+MAX_CONCURRENT_DOCUMENT_COUNT = 8

@@ -1,9 +1,12 @@
 from datetime import datetime
+from decimal import MAX_EMAX, MAX_PREC, MIN_EMIN, Context, Decimal
 from typing import Any
 
 from rest_framework import serializers
 
 from core.naming import convert_to_camel_case
+
+UNBOUNDED_DECIMAL_CONTEXT = Context(prec=MAX_PREC, Emax=MAX_EMAX, Emin=MIN_EMIN)
 
 
 # Fields are declared, and validated_data is keyed, in snake_case; JSON names are camelCase. Only declared fields are
@@ -24,6 +27,24 @@ class CamelCaseSerializer(serializers.Serializer):
 
 class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer):
     pass
+
+
+# For input from a company's system: null, or an empty string where null is allowed, is an omitted field.
+class NullAsOmittedSerializer(CamelCaseSerializer):
+    def to_internal_value(self, data: Any) -> Any:
+        if isinstance(data, dict):
+            data = {name: value for name, value in data.items() if not self.is_omitted(name, value)}
+        return super().to_internal_value(data)
+
+    def is_omitted(self, name: str, value: Any) -> bool:
+        return value is None or (value == "" and name in self.fields and self.fields[name].allow_null)
+
+
+class ExactDecimalField(serializers.DecimalField):
+    """Trailing zeros do not count as decimal places: accounting systems export 1850 as 1850.0000."""
+
+    def validate_precision(self, value: Decimal) -> Decimal:
+        return super().validate_precision(value.normalize(UNBOUNDED_DECIMAL_CONTEXT))
 
 
 class TimestampField(serializers.DateTimeField):

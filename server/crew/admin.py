@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 
 from accounts.models import User
-from accounts.services import save_user
+from accounts.services import lock_user, save_user
 from accounts.sessions import end_sessions
 from accounts.sign_in import unlock_user
 from audit.admin_base import (
@@ -77,7 +77,7 @@ class CrewMemberAdmin(NoDeletionMixin, AuditedAdmin):
         # One transaction per user, so that a large selection does not hold SQLite's write lock.
         for user_id in user_ids:
             with transaction.atomic():
-                user = User.objects.select_for_update().get(pk=user_id)
+                user = lock_user(user_id)
                 service(user=user)
                 self.record_action(request, action, user)
         self.message_user(request, f"Crew members updated: {len(user_ids)}.")

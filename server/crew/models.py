@@ -1,12 +1,12 @@
 from typing import Any
 
-from django.core.exceptions import ValidationError
 from django.db import models
 from django.db.models import F, Q
 from django.db.models.signals import post_save
 from django.dispatch import receiver
 
 from accounts.models import User
+from core.errors import build_field_error
 from core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from core.models import BaseModel, CompanyRecord
 from sync.versions import Resource, register_resource
@@ -95,7 +95,7 @@ class SeaService(CompanyRecord):
     def clean(self) -> None:
         if self.sign_on and self.sign_off and self.sign_off < self.sign_on:
             message = f"sign_off={self.sign_off} is before sign_on={self.sign_on}."
-            raise ValidationError({"sign_off": ValidationError(message, code="before_sign_on")})
+            raise build_field_error("sign_off", message, code="before_sign_on")
 
 
 @receiver(post_save, sender=User)

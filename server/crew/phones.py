@@ -1,7 +1,7 @@
 import re
 import unicodedata
 
-from django.core.exceptions import ValidationError
+from core.errors import build_field_error
 
 # E.164 allows 15 digits; a dialling prefix, such as 011, adds up to 3.
 PHONE_PATTERN = re.compile(r"\+?[0-9]{5,18}")
@@ -35,5 +35,5 @@ def resolve_phone(*, phone: str, current_phone: str, field_path: str) -> str:
         return current_phone
     if phone and not PHONE_PATTERN.fullmatch(number):
         message = "Expected 5 to 18 digits, with an optional leading +, spaces, hyphens, dots and parentheses."
-        raise ValidationError({field_path: ValidationError(message, code="invalid_phone")})
+        raise build_field_error(field_path, message, code="invalid_phone")
     return phone

@@ -2,13 +2,12 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import User
-from core.errors import InvalidTransitionError, StaleRevisionError
+from core.errors import InvalidTransitionError, StaleRevisionError, build_field_error
 from crew.models import CrewProfile, ProfileChange
 from crew.phones import resolve_phone
 from sync.signals import submission_received
@@ -98,7 +97,7 @@ def accept_profile_change(*, change_id: UUID, revision: int | None = None) -> Pr
 @transaction.atomic
 def reject_profile_change(*, change_id: UUID, reason: str, revision: int | None = None) -> ProfileChange:
     if not reason.strip():
-        raise ValidationError({"reason": ValidationError("reason is blank.", code="blank")})
+        raise build_field_error("reason", "reason is blank.", code="blank")
     _, change = lock_pending_change(change_id, revision)
     change.status = ProfileChange.Status.REJECTED
     change.reject_reason = reason.strip()

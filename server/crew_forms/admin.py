@@ -11,7 +11,7 @@ from audit.admin_base import USER_SEARCH_FIELDS, AuditedAdmin, CrewRecordAdmin, 
 from core.limits import MAX_TEXT_LENGTH
 from crew_forms.models import FormAssignment, FormSubmission, FormTemplate
 from crew_forms.services import accept_form, return_form
-from crew_forms.signatures import get_signature
+from crew_forms.signatures import build_signature_response, get_signature
 from crew_forms.template_fields import FieldType
 
 
@@ -67,8 +67,7 @@ class FormAssignmentAdmin(CrewRecordAdmin):
         except ObjectDoesNotExist as error:
             raise Http404(f"submission_id={submission_id} has no signature at key={key}.") from error
         self.record_action(request, "read_signature", form)
-        with signature.file.open() as file:
-            return HttpResponse(file.read(), content_type="image/png")
+        return build_signature_response(signature)
 
     def get_review_context(self, request: HttpRequest, record: FormAssignment) -> dict[str, Any]:
         # A submission that arrives after record was read is left out, so the page matches its revision.

@@ -14,7 +14,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
-from core.errors import InvalidTransitionError, StaleRevisionError
+from core.errors import InvalidTransitionError, StaleRevisionError, build_field_error
 from crew_forms.answers import clean_answers, find_missing_values
 from crew_forms.models import FormAssignment
 from crew_forms.signatures import delete_unused_signatures, store_signatures
@@ -105,7 +105,7 @@ def accept_form(*, form_id: UUID, revision: int | None = None) -> FormAssignment
 def return_form(*, form_id: UUID, comment: str, revision: int | None = None) -> FormAssignment:
     """Reopen the form with its answers. The user has to attest again, to the corrected answers."""
     if not comment.strip():
-        raise ValidationError({"comment": ValidationError("comment is blank.", code="blank")})
+        raise build_field_error("comment", "comment is blank.", code="blank")
     form = lock_form(FormAssignment.objects.all(), form_id, (Status.SUBMITTED,), revision)
     form.staff_comment = comment.strip()
     form.submissions.filter(revision=form.revision).update(staff_comment=form.staff_comment)

@@ -8,6 +8,7 @@ from typing import Any
 
 from django.core.exceptions import ValidationError
 from django.core.files.base import ContentFile
+from django.http import HttpResponse
 from PIL import Image
 
 from crew_forms.models import FormAssignment, FormSignature
@@ -64,3 +65,9 @@ def get_signature(*, form: FormAssignment, key: str, answers: dict[str, Any] | N
     """Return the image behind a submission's answers, by default the form's own; or raise DoesNotExist."""
     marker = (form.answers if answers is None else answers).get(key, "")
     return form.signatures.get(key=key, marker=marker)
+
+
+def build_signature_response(signature: FormSignature) -> HttpResponse:
+    """The caller has checked access."""
+    with signature.file.open() as file:
+        return HttpResponse(file.read(), content_type="image/png")

@@ -9,7 +9,7 @@ from rest_framework import serializers
 
 from core.errors import iterate_field_errors
 from core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, NullAsOmittedSerializer
 
 MAX_FIELD_COUNT = 200
 MAX_OPTION_COUNT = 300
@@ -34,7 +34,7 @@ class RequiredIfSerializer(CamelCaseSerializer):
     equals = AnswerField(help_text="A boolean for a bool field; otherwise a string.")
 
 
-class TemplateFieldSerializer(CamelCaseSerializer):
+class TemplateFieldSerializer(NullAsOmittedSerializer):
     key = serializers.SlugField(max_length=MAX_NAME_LENGTH)
     type = serializers.ChoiceField(FieldType.values)
     label = serializers.CharField(  # type: ignore[assignment]

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import BaseRenderer, JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -12,7 +11,7 @@ from accounts.flags import Flag
 from core.serializers import validate_input
 from crew_forms.serializers import FormDraftSerializer, FormSerializer, FormSubmitSerializer
 from crew_forms.services import save_form_draft, submit_form
-from crew_forms.signatures import get_signature
+from crew_forms.signatures import build_signature_response, get_signature
 from sync.idempotency import idempotent
 
 
@@ -50,13 +49,7 @@ class FormSubmitView(CrewView):
 class FormSignatureView(CrewView):
     required_flag = Flag.TASKS
 
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> tuple[BaseRenderer, str]:
-        """An image loader sends Accept: image/*, which matches no renderer. Errors are JSON regardless."""
-        return JSONRenderer(), JSONRenderer.media_type
-
     @extend_schema(responses={(200, "image/png"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID, key: str) -> HttpResponse:
         """The image of a signature answer."""
-        signature = get_signature(form=self.user.form_assignments.get(pk=id), key=key)
-        with signature.file.open() as file:
-            return HttpResponse(file.read(), content_type="image/png")
+        return build_signature_response(get_signature(form=self.user.form_assignments.get(pk=id), key=key))

@@ -137,7 +137,7 @@ class DocumentAdmin(ReadOnlyMixin, CrewRecordAdmin):
         def add_document(values: dict[str, Any]) -> HttpResponse:
             files = prepare_files(values["files"]) if values["files"] else None
             with transaction.atomic():
-                document, _ = staff_services.save_company_document(
+                document = staff_services.save_company_document(
                     external_id=f"admin-{uuid4().hex}", user=values["user"], values=values, files=files
                 )
                 self.record_action(request, "create", document)

@@ -1,4 +1,7 @@
-"""What crew do to their documents. The office's writes are in staff_services."""
+"""What crew do to their documents. The office's writes are in staff_services.
+
+A write can reach every document of a renewal chain, so each one locks the user first, which prevents deadlocks.
+"""
 
 from collections.abc import Mapping
 from functools import partial
@@ -10,6 +13,7 @@ from django.http import Http404
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from core.errors import ApiError, ConflictError, InvalidTransitionError
 from documents.limits import EXTRACTION_TIMEOUT, MAX_DOCUMENT_COUNT
 from documents.models import EXTRACTED_FIELD_NAMES, Document
@@ -17,7 +21,7 @@ from documents.preparation import PreparedFiles
 from documents.readings import load_documents
 from documents.storage import save_with_files
 from documents.tasks import enqueue_extraction
-from documents.uploads import delete_upload, lock_user
+from documents.uploads import delete_upload
 from sync.signals import submission_received
 
 REVIEWED_FIELD_NAMES = (*EXTRACTED_FIELD_NAMES, "never_expires")
@@ -29,7 +33,10 @@ def list_documents(*, user: User) -> list[Document]:
 
 def get_document(*, user: User, document_id: UUID, for_update: bool = False) -> Document:
     queryset = user.documents.filter(pk=document_id)
-    documents = load_documents(queryset.select_for_update() if for_update else queryset)
+    if for_update:
+        lock_user(user.id)
+        queryset = queryset.select_for_update(no_key=True)
+    documents = load_documents(queryset)
     if not documents:
         raise Http404(f"document_id={document_id} does not exist.")
     return documents[0]
@@ -80,7 +87,7 @@ def create_document(
 
 def link_predecessor(document: Document, replaces_id: UUID) -> None:
     """A rejected document is archived at once, and passes on its link to the current document that it was to renew."""
-    replaced = document.user.documents.select_for_update().filter(pk=replaces_id).first()
+    replaced = document.user.documents.select_for_update(no_key=True).filter(pk=replaces_id).first()
     if replaced is None:
         raise ApiError(f"replaces_id={replaces_id} does not exist.", code="replaced_document_not_found")
     document.replaces = replaced

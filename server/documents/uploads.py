@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from core.errors import ConflictError
 from documents.errors import InvalidFileError, TooLargeError, UploadNotFoundError
 from documents.limits import (
@@ -18,11 +19,6 @@ from documents.limits import (
     UPLOAD_LIFETIME,
 )
 from documents.models import Upload
-
-
-def lock_user(user_id: UUID) -> None:
-    """Serialize the transactions that check one user's quota."""
-    User.objects.select_for_update(no_key=True).get(pk=user_id)
 
 
 def get_upload(*, user: User, upload_id: UUID, for_update: bool = False) -> Upload:

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -11,7 +10,7 @@ from rest_framework.response import Response
 
 from accounts.access import CrewView
 from accounts.flags import Flag
-from core.parsers import DepthCheckedJsonParser
+from core.parsers import ApiJsonParser
 from core.serializers import validate_input
 from documents import services
 from documents.preparation import JPEG_MIME, PDF_MIME, prepare_files
@@ -26,7 +25,7 @@ class DocumentsView(CrewView):
 
 
 class DocumentListView(DocumentsView):
-    parser_classes = [MultiPartParser, DepthCheckedJsonParser]
+    parser_classes = [MultiPartParser, ApiJsonParser]
 
     @extend_schema(responses=DocumentSerializer(many=True))
     def get(self, request: Request) -> Response:
@@ -96,10 +95,6 @@ class DocumentArchiveView(DocumentsView):
 
 
 class DocumentFileView(DocumentsView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Image loaders send Accept: image/*, which no renderer matches.
-        return super().perform_content_negotiation(request, force=True)
-
     @extend_schema(responses={(200, JPEG_MIME): OpenApiTypes.BINARY, (200, PDF_MIME): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID, index: int) -> HttpResponse:
         """One stored file of a document, by its index in fileKeys."""

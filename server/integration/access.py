@@ -9,8 +9,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from accounts.models import User
-from audit.services import record_audit_entry
+from audit.services import get_crew_member, record_audit_entry
 from core.schema import ApiSchema
 from integration.keys import find_active_key
 from integration.models import IntegrationKey
@@ -63,5 +62,4 @@ class IntegrationView(APIView):
         return cast(IntegrationKey, self.request.user)
 
     def record_action(self, action: str, *, record: Model) -> None:
-        user = record if isinstance(record, User) else getattr(record, "user", None)
-        record_audit_entry(actor=f"key:{self.key.name}", action=action, record=record, user=user)
+        record_audit_entry(actor=f"key:{self.key.name}", action=action, record=record, user=get_crew_member(record))

@@ -10,9 +10,10 @@ from django.contrib.sessions.models import Session as AdminSession
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from accounts.models import Session, SignInCode
+from accounts.models import Session, SignInCode, User
 from accounts.sign_in import MAIL_LIMIT_WINDOW
 from operations.health import store_heartbeat
+from operations.orphaned_files import delete_orphaned_user_files
 from operations.storage import lock_backups, remove_retained_files
 from sync.models import IdempotencyRecord
 
@@ -46,6 +47,13 @@ def delete_expired_records() -> None:
     # A killed backup leaves retained files behind. A running one holds the lock.
     with suppress(BlockingIOError), lock_backups():
         remove_retained_files()
+
+
+@shared_task
+def delete_orphaned_files() -> None:
+    """Only the directories of known users are read, so an empty or foreign database deletes nothing."""
+    for user in User.objects.only("id"):
+        delete_orphaned_user_files(user)
 
 
 def delete_in_batches(records: QuerySet) -> None:

@@ -3,13 +3,12 @@
 from decimal import Decimal
 from typing import Any
 
-from django.core.exceptions import ValidationError
 from django.db import models
 from rest_framework import serializers
 
-from core.errors import iterate_field_errors
+from core.errors import build_field_error, iterate_field_errors
 from core.limits import MAX_NAME_LENGTH
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, ExactDecimalField
 from payroll.money import AMOUNT_DECIMAL_PLACES, MAX_DIGITS, format_amount
 
 MAX_LINE_COUNT = 200
@@ -22,7 +21,7 @@ class LineKind(models.TextChoices):
 
 class PayslipLineSerializer(CamelCaseSerializer):
     label = serializers.CharField(max_length=MAX_NAME_LENGTH)  # type: ignore[assignment]
-    amount = serializers.DecimalField(
+    amount = ExactDecimalField(
         MAX_DIGITS, AMOUNT_DECIMAL_PLACES, help_text="Positive for a deduction too; negative only for a reversal."
     )
     kind = serializers.ChoiceField(LineKind.values)
@@ -35,7 +34,7 @@ def clean_lines(raw_lines: Any, currency: str) -> list[dict[str, str]]:
     )
     if not serializer.is_valid():
         path, detail = next(iterate_field_errors(serializer.errors, ("lines",)))
-        raise ValidationError({"lines": ValidationError(f"{path}: {detail}", code=detail.code)})
+        raise build_field_error("lines", f"{path}: {detail}", code=detail.code)
     return [{**line, "amount": format_amount(line["amount"], currency)} for line in serializer.validated_data]
 
 

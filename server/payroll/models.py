@@ -1,12 +1,13 @@
+from collections.abc import Collection
 from decimal import Decimal
 
-from django.core.exceptions import ValidationError
 from django.core.serializers.json import DjangoJSONEncoder
 from django.core.validators import MinValueValidator, RegexValidator
 from django.db import models
 from django.db.models import Q
 
 from accounts.models import User
+from core.errors import build_field_error
 from core.limits import MAX_NAME_LENGTH
 from core.models import BaseModel, CompanyRecord
 from payroll.lines import LineKind, clean_lines, sum_lines
@@ -21,10 +22,21 @@ validate_not_negative = MinValueValidator(Decimal(0))
 
 def require_field(record: models.Model, name: str, *, required_by: str) -> None:
     if getattr(record, required_by) is not None and not getattr(record, name):
-        raise ValidationError({name: ValidationError(f"{name} is required with {required_by}.", code="required")})
+        raise build_field_error(name, f"{name} is required with {required_by}.", code="required")
 
 
-class Payslip(CompanyRecord):
+class MoneyRecord(CompanyRecord):
+    class Meta:
+        abstract = True
+
+    def clean_fields(self, exclude: Collection[str] | None = None) -> None:
+        for field in self._meta.fields:
+            if validate_currency in field.validators:
+                setattr(self, field.name, getattr(self, field.name).upper())
+        super().clean_fields(exclude)
+
+
+class Payslip(MoneyRecord):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="payslips")
     period = models.CharField(max_length=7, validators=[validate_period], help_text="YYYY-MM")
     currency = models.CharField(max_length=3, validators=[validate_currency])
@@ -64,7 +76,7 @@ class Payslip(CompanyRecord):
         expected_net = sum_lines(self.lines, LineKind.EARNING) - sum_lines(self.lines, LineKind.DEDUCTION)
         if isinstance(self.net, Decimal) and self.net != expected_net:
             message = f"net={self.net} differs from earnings minus deductions, {expected_net}."
-            raise ValidationError({"net": ValidationError(message, code="net_mismatch")})
+            raise build_field_error("net", message, code="net_mismatch")
 
 
 class PayslipMail(BaseModel):
@@ -77,7 +89,7 @@ class PayslipMail(BaseModel):
         return f"Mail of payslip {self.payslip_id}"
 
 
-class FinanceItem(CompanyRecord):
+class FinanceItem(MoneyRecord):
     class Kind(models.TextChoices):
         ALLOTMENT = "allotment"
         ADVANCE = "advance"

@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from core.errors import MailUnavailableError, RetryLaterError
 from core.mail import send_message
 from payroll.models import Payslip, PayslipMail
@@ -28,7 +29,7 @@ def get_published_payslips(user: User) -> QuerySet[Payslip]:
 @transaction.atomic
 def reserve_mail(payslip: Payslip, language: str) -> PayslipMail:
     """Count one mail against the limits of the payslip's owner, or raise RetryLaterError."""
-    user = User.objects.select_for_update().get(pk=payslip.user_id)
+    user = lock_user(payslip.user_id)
     now = timezone.now()
     user_mails = PayslipMail.objects.filter(payslip__user=user)
     user_mails.filter(created_at__lte=now - MAIL_LIMIT_WINDOW).delete()

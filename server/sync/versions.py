@@ -38,7 +38,10 @@ def update_resource_version(*, resource: Resource, user_id: UUID | None, schedul
     """Change the version for one user, or for everyone if user_id is None; and again at a future scheduled_at."""
     now = timezone.now()
     owner_versions = ResourceVersion.objects.filter(user_id=user_id, resource=resource)  # type: ignore[misc]
-    owner_versions.exclude(scheduled_at__gt=now).delete()
+    # The new token alone changes the version, so a row that another transaction is deleting is skipped: waiting for it
+    # would deadlock writes that reach their records and resources in different orders.
+    replaced_versions = owner_versions.exclude(scheduled_at__gt=now).select_for_update(skip_locked=True)
+    ResourceVersion.objects.filter(pk__in=replaced_versions).delete()
     ResourceVersion.objects.create(user_id=user_id, resource=resource, token=secrets.randbits(40))
     if scheduled_at and scheduled_at > now:
         ResourceVersion.objects.create(

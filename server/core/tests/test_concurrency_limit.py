@@ -18,7 +18,7 @@ def handler(monkeypatch):
     return ConcurrencyLimitedHandler()
 
 
-async def test_request_past_the_limit_waits_for_the_running_one(handler, monkeypatch):
+async def test_request_past_the_limit_waits_for_the_running_one(handler, monkeypatch, rf):
     events = []
 
     async def get_response_async(self, request):
@@ -29,9 +29,39 @@ async def test_request_past_the_limit_waits_for_the_running_one(handler, monkeyp
 
     monkeypatch.setattr(ASGIHandler, "get_response_async", get_response_async)
 
-    await asyncio.gather(handler.get_response_async(None), handler.get_response_async(None))
+    await asyncio.gather(
+        handler.get_response_async(rf.get("/api/v1/me")), handler.get_response_async(rf.get("/api/v1/me"))
+    )
 
     assert events == ["start", "end", "start", "end"]
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("POST", "/api/v1/auth/code"),
+        ("POST", "/api/v1/payslips/1/email"),
+        ("POST", "/api/v1/documents"),
+        ("PUT", "/integration/v1/documents/1"),
+    ],
+)
+async def test_stalled_mail_or_upload_requests_delay_no_read(handler, monkeypatch, rf, method, path):
+    release_event = asyncio.Event()
+
+    async def get_response_async(self, request):
+        if request.method != "GET":
+            await release_event.wait()
+        return HttpResponse()
+
+    monkeypatch.setattr(ASGIHandler, "get_response_async", get_response_async)
+    stalled_requests = asyncio.gather(*(handler.get_response_async(rf.generic(method, path)) for _ in range(50)))
+    await asyncio.sleep(0)
+
+    response = await asyncio.wait_for(handler.get_response_async(rf.get("/api/v1/documents")), TIMEOUT_SECONDS)
+
+    assert (response.status_code, stalled_requests.done()) == (200, False)
+    release_event.set()
+    await stalled_requests
 
 
 async def test_request_whose_body_is_still_arriving_delays_no_other(handler):

@@ -29,3 +29,27 @@ def test_json_is_compressed_for_a_client_that_accepts_gzip():
 
 def test_scan_is_not_compressed():
     assert "Content-Encoding" not in APIClient().get("/api/scan", headers={"Accept-Encoding": "gzip"})
+
+
+def test_json_body_may_start_with_a_byte_order_mark():
+    body = json.dumps(PLAN).encode("utf-8-sig")
+
+    assert APIClient().post("/api/plan", body, content_type="application/json").json() == PLAN
+
+
+def test_accept_header_does_not_change_the_format():
+    assert APIClient().post("/api/plan", PLAN, headers={"Accept": "text/plain"}).json() == PLAN
+
+
+def test_static_file_is_served_whole_without_a_synchronous_stream():
+    response = APIClient().get("/static/admin/css/base.css", secure=True)
+
+    assert (response.streaming, len(response.content)) == (False, int(response["Content-Length"]))
+
+
+def test_unchanged_static_file_returns_304_without_a_content_type():
+    etag = APIClient().get("/static/admin/css/base.css", secure=True)["ETag"]
+
+    response = APIClient().get("/static/admin/css/base.css", secure=True, headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.get("Content-Type")) == (304, None)

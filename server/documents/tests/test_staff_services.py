@@ -22,7 +22,7 @@ def save_record(seafarer):
     def save_company_record(*, user=seafarer, files=None, **values):
         return staff_services.save_company_document(
             external_id="D-1", user=user, values={**VALUES, **values}, files=files
-        )[0]
+        )
 
     return save_company_record
 

@@ -9,7 +9,13 @@ from rest_framework.fields import empty
 
 from accounts.models import User
 from core.limits import MAX_NAME_LENGTH
-from core.serializers import CamelCaseModelSerializer, CamelCaseSerializer, TimestampField
+from core.serializers import (
+    CamelCaseModelSerializer,
+    CamelCaseSerializer,
+    ExactDecimalField,
+    NullAsOmittedSerializer,
+    TimestampField,
+)
 from integration.records import rename_error_fields, replace_values
 
 
@@ -27,12 +33,13 @@ class ReferenceField(serializers.SlugRelatedField):
         return super().to_internal_value(serializers.CharField(max_length=MAX_NAME_LENGTH).run_validation(data))
 
 
-class ValuesSerializer(CamelCaseModelSerializer):
+class ValuesSerializer(NullAsOmittedSerializer, CamelCaseModelSerializer):
     """Null is the same as an omitted field, which takes the model's default."""
 
     serializer_field_mapping = {
         **CamelCaseModelSerializer.serializer_field_mapping,
         models.DateTimeField: TimestampField,
+        models.DecimalField: ExactDecimalField,
     }
 
     def build_standard_field(self, field_name: str, model_field: models.Field) -> Any:
@@ -43,11 +50,6 @@ class ValuesSerializer(CamelCaseModelSerializer):
             del options["required"]
             options["default"] = model_field.get_default()
         return field_class, options
-
-    def to_internal_value(self, data: Any) -> Any:
-        if isinstance(data, dict):
-            data = {name: value for name, value in data.items() if value is not None}
-        return super().to_internal_value(data)
 
     def update(self, instance: Any, validated_data: dict[str, Any]) -> Any:
         with rename_error_fields(lambda name: get_json_path(self, name)):

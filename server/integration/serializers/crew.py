@@ -5,9 +5,9 @@ from rest_framework import serializers
 from accounts.models import User
 from accounts.services import save_user
 from core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, NullAsOmittedSerializer
+from crew import serializers as app_serializers
 from crew.models import MAX_PHONE_LENGTH, CrewProfile, ProfileChange, SeaService
-from crew.serializers import NextOfKinSerializer, ProfileEditsSerializer
 from integration.records import replace_values
 from integration.serializers.base import RecordSerializer, UserRecordSerializer
 
@@ -16,6 +16,10 @@ KEPT_IF_OMITTED = "Crew can edit this, so omitting it keeps the stored value."
 
 def build_profile_text_field(name: str) -> serializers.CharField:
     return serializers.CharField(source=f"profile.{name}", default="", allow_blank=True, max_length=MAX_NAME_LENGTH)
+
+
+class NextOfKinSerializer(NullAsOmittedSerializer, app_serializers.NextOfKinSerializer):
+    """Replaces the stored values: an omitted one becomes empty."""
 
 
 class UserSerializer(RecordSerializer):
@@ -69,7 +73,7 @@ class ProfileChangeSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(ProfileChange.Status.values)
     revision = serializers.IntegerField()
-    changes = ProfileEditsSerializer(help_text="Only the values that differ from the profile.")
+    changes = app_serializers.ProfileEditsSerializer(help_text="Only the values that differ from the profile.")
     reject_reason = serializers.CharField()
 
 

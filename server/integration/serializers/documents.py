@@ -43,9 +43,7 @@ class DocumentValuesSerializer(ValuesSerializer):
         return super().get_value(dictionary)
 
     def to_internal_value(self, data: Any) -> Any:
-        if is_html_input(data):
-            data = {name: value or None for name, value in data.items()}
-        elif isinstance(data, str):
+        if isinstance(data, str):
             data = serializers.JSONField(binary=True).run_validation(data)
         return super().to_internal_value(data)
 

@@ -1,3 +1,4 @@
+from audit.models import AuditEntry
 from integration.tests.support import BASE_PATH, dump_database, get_field_codes
 
 PATH = f"{BASE_PATH}/company"
@@ -24,3 +25,10 @@ def test_repeated_put_changes_no_row(office_client):
 
 def test_invalid_email_is_refused(office_client):
     assert get_field_codes(office_client.put(PATH, {"crewingEmail": "crewing"})) == {"crewingEmail": "invalid"}
+
+
+def test_change_is_audited_and_its_repetition_is_not(office_client):
+    for _ in range(2):
+        office_client.put(f"{BASE_PATH}/company", {"crewingPhone": "+62 21 555 0100"})
+
+    assert list(AuditEntry.objects.values_list("actor", "action")) == [("key:crewing", "update")]

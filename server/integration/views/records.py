@@ -1,17 +1,18 @@
 """PUT, GET and DELETE of a record under the company's own id."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import Any
 
 from django.db import IntegrityError, transaction
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.services import lock_user
 from company.services import get_company
 from core.errors import ConflictError
 from core.serializers import validate_input
@@ -57,9 +58,15 @@ class RecordView(IntegrationView):
         records: QuerySet = self.get_model().objects.filter(external_id=self.get_external_id())
         return records
 
-    def build_put_response(self, record: Any, *, is_new: bool) -> Response:
-        status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
-        return Response(self.serializer_class(record).data, status=status_code)
+    def apply_put(self, write: Callable[[Any], Model]) -> Response:
+        """Call write with the locked record, or None, and audit a change. Call it in open_write_transaction."""
+        stored_record = self.get_matching_records().select_for_update(no_key=True).first()
+        stored_data = stored_record and self.serializer_class(stored_record).data
+        record = write(stored_record)
+        data = self.serializer_class(record).data
+        if data != stored_data:
+            self.record_action("update" if stored_record else "create", record=record)
+        return Response(data, status=status.HTTP_200_OK if stored_record else status.HTTP_201_CREATED)
 
     def get(self, request: Request, **kwargs: str) -> Response:
         """Read the record."""
@@ -69,10 +76,13 @@ class RecordView(IntegrationView):
         """Create (201) or replace (200) the record. Sending the stored values again changes nothing."""
         serializer = self.serializer_class(data=request.data)
         serializer.is_valid(raise_exception=True)
-        with open_write_transaction(self.key):
-            stored_record = self.get_matching_records().select_for_update(no_key=True).first()
+
+        def write_record(stored_record: Any) -> Any:
             serializer.instance = stored_record or self.get_model()(external_id=self.get_external_id())
-            return self.build_put_response(serializer.save(), is_new=stored_record is None)
+            return serializer.save()
+
+        with open_write_transaction(self.key):
+            return self.apply_put(write_record)
 
     def delete(self, request: Request, **kwargs: str) -> Response:
         """Delete the record with everything that belongs to it, including what crew entered."""
@@ -95,14 +105,17 @@ class DocumentView(RecordView):
         """Create (201) or replace (200) a verified document. Sending the stored values again changes nothing."""
         values = validate_input(CompanyDocumentSerializer, request.data)
         files = prepare_files(values["files"]) if values.get("files") else None
-        with (
-            open_write_transaction(self.key),
-            rename_error_fields(lambda name: get_json_path(CompanyDocumentSerializer(), name)),
-        ):
-            document, is_new = save_company_document(
-                external_id=self.get_external_id(), user=values["user"], values=values, files=files
-            )
-        return self.build_put_response(document, is_new=is_new)
+
+        def write_document(stored_document: Document | None) -> Document:
+            with rename_error_fields(lambda name: get_json_path(CompanyDocumentSerializer(), name)):
+                return save_company_document(
+                    external_id=self.get_external_id(), user=values["user"], values=values, files=files
+                )
+
+        with open_write_transaction(self.key):
+            # Document writes lock the user before the document.
+            lock_user(values["user"].id)
+            return self.apply_put(write_document)
 
 
 class CompanyView(IntegrationView):
@@ -117,6 +130,9 @@ class CompanyView(IntegrationView):
         serializer = CompanySerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         with open_write_transaction(self.key):
-            serializer.instance = get_company()
+            company = serializer.instance = get_company()
+            stored_data = CompanySerializer(company).data
             serializer.save()
+            if serializer.data != stored_data:
+                self.record_action("update", record=company)
         return Response(serializer.data)

@@ -14,21 +14,30 @@ from django.core.management import CommandError, call_command
 from django.db import connection
 
 from accounts.tests.factories import UserFactory
+from integration.feed import read_events
+from integration.keys import create_key
 from operations import backup
 from operations.storage import RETENTION_DIRECTORY_NAME, retain_deleted_files
 from operations.tasks import delete_expired_records
 from operations.tests.processes import REQUIRED_VARIABLES, run_python
-from operations.tests.records import create_document_with_files, create_user_records
+from operations.tests.records import create_document_with_files, create_signed_form, create_user_records
 from operations.user_data import collect_user_records
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 WRITER_COUNT = 2
+FEED_SCRIPT = """
+import json, os
+from django.test import Client
+client = Client(headers={"Authorization": f"Bearer {os.environ['KEY']}"})
+cursors = os.environ["CURSORS"].split()
+print(json.dumps([client.get("/integration/v1/events", {"after": cursor}).json() for cursor in cursors]))
+"""
 
 
 @pytest.fixture
 def restore_backup(tmp_path):
-    """Return a function that restores a backup as docs/operations.md says, and returns its rows and media directory."""
+    """Return a function that restores a backup as docs/operations.md says, and returns its environment variables."""
     database_name = f"test_restore_{uuid4().hex}"
 
     def restore(backup_directory):
@@ -39,13 +48,17 @@ def restore_backup(tmp_path):
             database_url = urlsplit(os.environ["DATABASE_URL"])._replace(path=database_name).geturl()
             options = ["--no-owner", "--single-transaction", "--dbname", database_url]
             subprocess.run(["pg_restore", *options, data_directory / "database.dump"], check=True)
-        result = run_python("manage.py", "dumpdata", variables={**REQUIRED_VARIABLES, "DATABASE_URL": database_url})
-        assert result.returncode == 0, result.stderr
-        return json.loads(result.stdout), data_directory / "media"
+        return {**REQUIRED_VARIABLES, "DATABASE_URL": database_url, "MEDIA_ROOT": str(data_directory / "media")}
 
     yield restore
     if connection.vendor == "postgresql":
         connection.cursor().execute(f"DROP DATABASE IF EXISTS {database_name}")
+
+
+def read_json_output(*arguments, variables):
+    result = run_python("manage.py", *arguments, variables=variables)
+    assert result.returncode == 0, result.stderr
+    return json.loads(result.stdout)
 
 
 def replace_documents(user, started_event, stop_event, written_contents):
@@ -84,7 +97,8 @@ def test_backup_under_write_load_restores_every_row_and_file(settings, seafarer,
             call_command("backup", tmp_path / "backup")
         finally:
             stop_event.set()
-    rows, media_directory = restore_backup(tmp_path / "backup")
+    variables = restore_backup(tmp_path / "backup")
+    rows, media_directory = read_json_output("dumpdata", variables=variables), Path(variables["MEDIA_ROOT"])
 
     assert [writer.exception() for writer in writers] == [None] * WRITER_COUNT
     restored_ids = {(row["model"], str(row["pk"])) for row in rows}
@@ -92,6 +106,25 @@ def test_backup_under_write_load_restores_every_row_and_file(settings, seafarer,
     file_keys = list_file_keys(rows)
     assert len(file_keys) >= 3 + 2 * WRITER_COUNT
     assert all((media_directory / key).read_bytes() == contents[key] for key in file_keys)
+
+
+def test_restored_feed_continues_from_an_older_cursor_and_refuses_a_newer_one(seafarer, tmp_path, restore_backup):
+    def submit_and_get_cursor():
+        create_signed_form(seafarer)
+        events, _ = read_events(after=None, limit=10)
+        return str(events[-1].cursor)
+
+    older_cursor = submit_and_get_cursor()
+    create_signed_form(seafarer)
+    key = create_key(name="crewing")
+    call_command("backup", tmp_path / "backup")
+    newer_cursor = submit_and_get_cursor()
+
+    variables = restore_backup(tmp_path / "backup") | {"KEY": key, "CURSORS": f"{older_cursor} {newer_cursor}"}
+    older_page, newer_page = read_json_output("shell", "--no-imports", "-v0", "-c", FEED_SCRIPT, variables=variables)
+
+    assert [event["sequence"] for event in older_page["results"]] == [2]
+    assert newer_page["code"] == "unknown_cursor"
 
 
 def test_file_deleted_after_the_snapshot_is_in_the_backup(seafarer, tmp_path, monkeypatch):

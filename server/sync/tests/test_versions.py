@@ -1,4 +1,5 @@
 from datetime import timedelta
+from threading import Barrier
 from unittest.mock import Mock, call
 
 import pytest
@@ -154,3 +155,23 @@ def test_simultaneous_changes_of_one_resource_all_succeed(seafarer):
     run_concurrently(lambda: update_resource_version(resource=Resource.FINANCE, user_id=seafarer.id), 8)
 
     assert get_changes() == {"finance"}
+
+
+@pytest.mark.skipif(connection.vendor == "sqlite", reason="SQLite runs one write transaction at a time.")
+@pytest.mark.django_db(transaction=True)
+def test_transactions_that_update_two_resources_in_opposite_orders_both_commit(seafarer):
+    orders = [(Resource.FORMS, Resource.PROFILE), (Resource.PROFILE, Resource.FORMS)]
+    for resource in orders[0]:
+        update_resource_version(resource=resource, user_id=seafarer.id)
+    get_changed_resources = track_changes(seafarer)
+    barrier = Barrier(len(orders), timeout=30)
+
+    @transaction.atomic
+    def update_resources():
+        for resource in orders.pop():
+            update_resource_version(resource=resource, user_id=seafarer.id)
+            barrier.wait()
+
+    run_concurrently(update_resources, len(orders))
+
+    assert get_changed_resources() == {"forms", "profile"}
