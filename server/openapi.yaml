@@ -4500,6 +4500,32 @@ components:
             with them.
       required:
       - name
+    IntegrationNextOfKin:
+      type: object
+      description: 'Replaces the stored values: an omitted one becomes empty.'
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        relation:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
+    IntegrationNextOfKinRequest:
+      type: object
+      description: 'Replaces the stored values: an omitted one becomes empty.'
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        relation:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
     IntegrationNotice:
       type: object
       description: Without publishedAt, a new notice is published now and a stored
@@ -5194,7 +5220,7 @@ components:
           maxLength: 10000
         nextOfKin:
           allOf:
-          - $ref: '#/components/schemas/NextOfKin'
+          - $ref: '#/components/schemas/IntegrationNextOfKin'
           description: Crew can edit this, so omitting it keeps the stored value.
         availableFrom:
           type: string
@@ -5273,7 +5299,7 @@ components:
           maxLength: 10000
         nextOfKin:
           allOf:
-          - $ref: '#/components/schemas/NextOfKinRequest'
+          - $ref: '#/components/schemas/IntegrationNextOfKinRequest'
           description: Crew can edit this, so omitting it keeps the stored value.
       required:
       - email
