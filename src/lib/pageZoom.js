@@ -1,4 +1,3 @@
-export const MAX_ZOOM = 4;
 const REGION_FILL_FRACTION = 0.86;
 
 /** Returns the size of a page of aspectRatio (width / height) that just fits the frame. */
@@ -15,7 +14,7 @@ export function clampOffset(offset, pageLength, frameLength) {
 }
 
 /** Returns the { scale, x, y } that bring region, in fractions of a page centred in the frame, into view. */
-export function calculateRegionZoom({ frame, page, region }) {
+export function calculateRegionZoom({ frame, page, region, maxScale }) {
   if (!region) {
     return { scale: 1, x: 0, y: 0 };
   }
@@ -23,7 +22,7 @@ export function calculateRegionZoom({ frame, page, region }) {
     frame.width / (region.width * page.width),
     frame.height / (region.height * page.height),
   );
-  const scale = Math.min(MAX_ZOOM, Math.max(1, REGION_FILL_FRACTION * fittingScale));
+  const scale = Math.min(maxScale, Math.max(1, REGION_FILL_FRACTION * fittingScale));
   const [width, height] = [page.width * scale, page.height * scale];
   return {
     scale,

@@ -40,6 +40,7 @@ export function createMedia() {
     deleteTemporaryFile: async (uri) => void temporaryUris.delete(uri),
 
     temporaryUris,
+    isPickerOpen: () => pendingPaths.length > 0,
     queueFiles: (...paths) => queuedResults.push(() => paths),
     /** code is that of a FileError, such as camera_denied or file_unavailable. */
     queueFailure: (code) => queuedResults.push(() => Promise.reject(new FileError(code))),

@@ -33,6 +33,7 @@ function PageTile({ page, number, onRemove, onMoveEarlier }) {
         accessible
         source={useFileUri(page.path)}
         cachePolicy="memory"
+        contentFit="contain"
         accessibilityLabel={t('documents.page', { number })}
         style={StyleSheet.absoluteFill}
       />

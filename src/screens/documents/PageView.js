@@ -5,11 +5,12 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useDevice } from '../../hooks/useAppContext';
 import { useFileUri } from '../../hooks/useScans';
-import { calculateRegionZoom, fitPage, MAX_ZOOM } from '../../lib/pageZoom';
+import { calculateRegionZoom, fitPage } from '../../lib/pageZoom';
 import { createStylesHook } from '../../theme';
 import { UnreadableScan } from './ScanPlaceholder';
 
 const A4_ASPECT_RATIO = 210 / 297;
+const ZOOMED_PAGE_BOUNDS = { width: 720, height: 1020 };
 const HIGHLIGHT_MARGIN = 0.008;
 
 const toPercent = (fraction) => `${100 * fraction}%`;
@@ -32,10 +33,12 @@ export function PageView({ path, isPdf, pageIndex, region }) {
   const [aspectRatio, setAspectRatio] = useState(A4_ASPECT_RATIO);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const page = fitPage(frame, aspectRatio);
-  const { scale, x, y } = calculateRegionZoom({ frame, page, region });
+  const zoomedPage = fitPage(ZOOMED_PAGE_BOUNDS, aspectRatio);
+  const maxScale = zoomedPage.width / page.width;
+  const { scale, x, y } = calculateRegionZoom({ frame, page, region, maxScale });
   // The page is laid out at full zoom and scaled down, so that a zoomed region is sharp.
   const zoomStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(x) }, { translateY: withTiming(y) }, { scale: withTiming(scale / MAX_ZOOM) }],
+    transform: [{ translateX: withTiming(x) }, { translateY: withTiming(y) }, { scale: withTiming(scale / maxScale) }],
   }));
   const handleLoad = ({ width, height }) => width > 0 && height > 0 && setAspectRatio(width / height);
   const handleError = () => setIsUnreadable(true);
@@ -50,7 +53,7 @@ export function PageView({ path, isPdf, pageIndex, region }) {
       style={[StyleSheet.absoluteFill, styles.frame]}
     >
       {uri && frame.isMeasured && (
-        <Animated.View style={[{ width: page.width * MAX_ZOOM, height: page.height * MAX_ZOOM }, zoomStyle]}>
+        <Animated.View style={[zoomedPage, zoomStyle]}>
           {isPdf ? (
             <PdfPage uri={uri} pageIndex={pageIndex} onLoad={handleLoad} onError={handleError} />
           ) : (
@@ -65,7 +68,7 @@ export function PageView({ path, isPdf, pageIndex, region }) {
             />
           )}
           {region && (
-            <View style={[styles.highlight, getHighlightBox(region), { borderWidth: (2 * MAX_ZOOM) / scale }]} />
+            <View style={[styles.highlight, getHighlightBox(region), { borderWidth: (2 * maxScale) / scale }]} />
           )}
         </Animated.View>
       )}

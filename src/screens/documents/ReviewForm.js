@@ -158,6 +158,6 @@ const styles = StyleSheet.create({
   fieldColumn: { flex: 7 },
   tallPreview: { aspectRatio: 210 / 297 },
   widePreview: { height: 190 },
-  excerpt: { height: 112 },
+  excerpt: { height: 96 },
   caption: { textAlign: 'center' },
 });

@@ -6,9 +6,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { IconButton } from '../../components/Button';
-import { clampOffset, fitPage, MAX_ZOOM } from '../../lib/pageZoom';
+import { clampOffset, fitPage } from '../../lib/pageZoom';
 import { space } from '../../theme';
 
+const MAX_ZOOM = 5;
 const ZOOM_STEP = 2;
 
 /** Pinch, drag and double-tap, with buttons for those who cannot use the gestures. */
