@@ -85,7 +85,10 @@ def is_caption(label: Label) -> bool:
     following_text = label.span.following_text
     if label.kind in PROSE_KINDS or re.match(r"\.? ?:", following_text):
         return True
-    if label.kind in GENERIC_KINDS and re.search(r"[\w.] $", label.span.preceding_text):
+    # Words such as "van" and "del" are also parts of names.
+    if label.kind in GENERIC_KINDS and (
+        re.search(r"[\w.] $", label.span.preceding_text) or re.match(r" [A-Z]", following_text)
+    ):
         return False
     # "Seafarer Medical Certificate" and "AUTORIDAD MARÍTIMA" are headings.
     is_heading = re.fullmatch(r"[A-Z]+ [A-Z]{2}|\w+ [A-Z][a-z]", label.span.text + following_text[:3])

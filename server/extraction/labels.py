@@ -15,6 +15,7 @@ from extraction.vocabulary import load_vocabulary
 # A label of this length is recognised even where OCR dropped the spaces around it.
 MIN_UNDELIMITED_LENGTH = 9
 MIN_FUZZY_LENGTH = 7
+MIN_MID_WORD_LENGTH = 15
 # The similarity, from 0 to 100, that text must have to a label. Text that OCR was sure of may differ by one letter.
 MIN_SIMILARITY = 72
 CONFIDENT_GLYPH_THRESHOLD = 0.8
@@ -37,7 +38,7 @@ class Label:
     @cached_property
     def is_embedded(self) -> bool:
         """Whether the label continues a sentence or a name, as in "Maritime Industry Authority"."""
-        return re.search(r"[^\W\d_]{2} $", self.span.preceding_text[-3:]) is not None
+        return re.search(r"(?:[^\W\d_]{2}|['’][sS]) $", self.span.preceding_text[-3:]) is not None
 
 
 @dataclass(frozen=True)
@@ -88,7 +89,12 @@ def find_labels(block_span: Span, masked_text: str) -> list[Label]:
             accepted.append(match)
     accepted.sort(key=lambda match: match.start)
     matches = include_translations(merge_translations(accepted, masked_text), masked_text)
-    return [Label(block_span.slice_text(match.start, match.end), match.kind) for match in matches]
+    labels = [Label(block_span.slice_text(match.start, match.end), match.kind) for match in matches]
+    # After an unknown word, as in "Doctor's name", it is the name of someone else.
+    return [
+        Label(label.span, "other_text") if label.is_embedded and label.span.text.lower() == "name" else label
+        for label in labels
+    ]
 
 
 def get_position_bonus(text: str, match: LabelMatch) -> float:
@@ -125,7 +131,8 @@ def match_fuzzily(block_span: Span, compact: str, indexes: list[int]) -> Iterato
             continue
         start, end = snap_to_words(block_span.text, indexes[alignment.dest_start], indexes[alignment.dest_end - 1] + 1)
         span, kind = block_span.slice_text(start, end), get_label_kinds()[label]
-        if is_misreading(span, label, kind):
+        is_word_start = is_word_boundary(block_span.text, start) or len(label) >= MIN_MID_WORD_LENGTH
+        if is_word_start and is_misreading(span, label, kind):
             error_count = Levenshtein.distance(label, compact_text(span.text))
             yield LabelMatch(start, end, kind, len(label) - 2.5 * error_count - 0.5)
 

@@ -18,7 +18,7 @@ TO_LETTERS = str.maketrans("0124568", "OIZASGB")
 FILLER_LOOKALIKES = "<>«‹〈くへヘ人^"
 NUMBER_LENGTH = 9
 TYPE_AND_STATE_LENGTH = 5
-DATES_PATTERN = re.compile(r"(?=(\d{6})(\d)[A-Z<](\d{6})(\d))")
+DATES_PATTERN = re.compile(r"(?=(\d{6})(\d)[MFX<](\d{6})(\d))")
 
 
 @dataclass(frozen=True)
@@ -66,8 +66,12 @@ def parse_dates(line: str) -> MrzDates | None:
     for match in DATES_PATTERN.finditer(line.translate(TO_DIGITS)):
         birth, birth_check, expiry, expiry_check = match.groups()
         is_valid = calculate_check_digit(birth) == birth_check and calculate_check_digit(expiry) == expiry_check
-        if is_valid and (expiry_date := parse_date(expiry)):
-            return MrzDates(match.start(), parse_date(birth), expiry_date)
+        # With its letters read as digits, a nationality such as DOM looks like the end of a birth date and a sex.
+        is_nationality = line[match.end(1) - 1 : match.end(2)].isalpha()
+        # An unknown day or month of birth is written as 00.
+        birth_date, expiry_date = parse_date(birth), parse_date(expiry)
+        if is_valid and not is_nationality and expiry_date and (birth_date or birth.endswith("00")):
+            return MrzDates(match.start(), birth_date, expiry_date)
     return None
 
 

@@ -65,7 +65,11 @@ def find_labelled(page: PageContent, weights: dict[str, float]) -> Iterator[Cand
                 line for line in find_continuation(page, value) if not all(map(get_category, (value.text, line.text)))
             ]
             text = " ".join(line.text for line in (value, *rest))
-            yield Candidate(format_authority(text), value, weigh_link(link, weights[link.label.kind]))
+            # A word such as "Administrator" on its own is a fragment of a name.
+            is_fragment = " " not in text and not text.isupper() and get_category(text)
+            yield Candidate(
+                format_authority(text), value, weigh_link(link, 0 if is_fragment else weights[link.label.kind])
+            )
 
 
 def select_language(value: Span) -> Span:

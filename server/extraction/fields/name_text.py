@@ -9,12 +9,12 @@ from extraction.vocabulary import compile_word_list, contains_word, load_vocabul
 NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?,?")
 MAX_WORD_COUNT = 7
 MIN_LEGIBLE_CONFIDENCE = 0.8
-TO_CAPITALS = str.maketrans("01l", "OII")
+TO_CAPITALS = str.maketrans("01il", "OIII")
 
 
 def repair_capitals(text: str) -> str:
-    """Replace 0, 1 and l by O and I in words that are otherwise in capitals. The length is unchanged."""
-    return re.sub(r"\b(?=(?:[01l]?[A-Z]){3})[A-Z01l]+\b", lambda match: match[0].translate(TO_CAPITALS), text)
+    """Replace 0, 1, i and l by O and I in words that are otherwise in capitals. The length is unchanged."""
+    return re.sub(r"\b(?=(?:[01il]?[A-Z]){3})[A-Z01il]+\b", lambda match: match[0].translate(TO_CAPITALS), text)
 
 
 def cut_name(span: Span) -> Span | None:
@@ -24,7 +24,7 @@ def cut_name(span: Span) -> Span | None:
     start = end = honorifics.end() if honorifics else 0
     particles = load_vocabulary("names")["particles"]
     is_in_capitals = text[start : start + 2].isupper()
-    for index, token in enumerate(re.finditer(r"\S+", text[start:])):
+    for index, token in enumerate(re.finditer(r"[^\s,;]+,?|;", text[start:])):
         word = token[0]
         is_name_word = NAME_WORD_PATTERN.fullmatch(word) and not contains_word(word, "names", "stop_words")
         has_name_case = word[:2].isupper() or word[:2] == "Mc" if is_in_capitals else word[0].isupper()
@@ -34,6 +34,9 @@ def cut_name(span: Span) -> Span | None:
             # "Deck Officer" starts like a name, but a capitalised stop word shows that it is a title.
             # One word before digits is the series of a number.
             if (has_name_case and word.isalpha()) or (index == 1 and word[0].isdigit() and text[end - 1] != ","):
+                return None
+            # A misread word in capitals belongs to the name, which would be wrong without it.
+            if is_in_capitals and re.match(r"[A-Z]{4}\w*,?$", word) and text[end - 1] != ",":
                 return None
             break
         end = start + token.end()

@@ -61,8 +61,13 @@ def find_labelled_numbers(pages: Sequence[PageContent], weights: dict[str, float
     for page in pages:
         for link in page.get_links(*weights):
             weight = weigh_link(link, weights[link.label.kind])
-            # "Approval No." with an unknown first word is the number of something else; "DIPLOMA No." is a title.
-            if link.label.kind == "bare_number" and re.search(r"[a-z]{2}\.? $", link.label.span.preceding_text):
+            # After a word that is not a title, as in "Approval No.", it is the number of something else.
+            last_word = link.label.span.preceding_text[-20:].rstrip(" .").rpartition(" ")[2]
+            if (
+                link.label.kind == "bare_number"
+                and last_word.isalpha()
+                and not contains_word(last_word, "labels", "titles")
+            ):
                 weight -= 0.3
             if len(compact_text(link.value.text)) < 5:
                 weight -= 0.35

@@ -119,6 +119,7 @@ def test_serial_number_of_the_blank_form_is_not_the_number():
         (["Nama / Name\tWAHYUDIN"], "WAHYUDIN"),
         (["This is to certify that", "ІРИНА МОРОЗ", "IRYNA MOROZ"], "IRYNA MOROZ"),
         (["This is to certify that Mr. Anil Nair Date of Birth 14 May 1991"], "Anil Nair"),
+        (["Surname\tVAN DIJK", "Given names\tJAN", "Doctor's name:\tIngrid Solheim"], "JAN VAN DIJK"),
         (["Name\tBUD1 SANT0SO"], "BUDI SANTOSO"),
     ],
 )

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import assume, given, settings
 from hypothesis import strategies as st
 
-from extraction.mrz import calculate_check_digit
+from extraction.mrz import calculate_check_digit, parse_dates
 from extraction.mrz_zone import find_mrz_zone
 from extraction.tests.builders import build_data_line, build_mrz_rows, build_page
 
@@ -52,6 +52,13 @@ def test_damaged_neighbouring_text_does_not_change_the_expiry(other_rows, cut_le
     zone = read_zone([build_data_line("C1234567")[min(cut_length, 13) :], *other_rows])
 
     assert zone.expiry_date == date(2029, 3, 4)
+
+
+@pytest.mark.parametrize("nationality", ["GBR", "IDN", "DOM"])
+def test_nationality_with_digit_shaped_letters_never_makes_the_birth_date_an_expiry(nationality):
+    lines = [build_data_line(f"C123{serial:05}", nationality=nationality) for serial in range(10_000, 10_400)]
+
+    assert {parse_dates(line).expiry_date for line in lines} == {date(2029, 3, 4)}
 
 
 def test_letter_o_read_for_zero_is_repaired():
