@@ -7,7 +7,7 @@ const path = require('node:path');
 const { capitalizeWords, normalizeSearchText } = require('../src/lib/searchText');
 
 const MIN_POPULATION = 60_000;
-// A port ranks as if it had this many more inhabitants.
+// A port ranks as if it had this many more inhabitants. It gets no label, because searoute lists inland depots too.
 const PORT_RANK_BONUS = 100_000;
 const SAME_TOWN_MAX_DISTANCE_KM = 60;
 // A port that is farther than this from every town of its country has wrong coordinates or a doubtful zone.
@@ -114,11 +114,11 @@ function describeCountry(code) {
 function encodeCities(cities) {
   const timeZones = [...new Set(cities.map(({ timeZone }) => timeZone))];
   const names = [];
-  const lines = cities.map(({ name, keys, countryCode, timeZone, latitude, longitude, isPort }) => {
+  const lines = cities.map(({ name, keys, countryCode, timeZone, latitude, longitude }) => {
     const allKeys = new Set([...keys, ...(CITY_ALIASES[`${countryCode} ${keys[0]}`] ?? [])]);
     const fields = [countryCode, Math.round(latitude * 100), Math.round(longitude * 100), timeZones.indexOf(timeZone)];
     const nameIndex = capitalizeWords(keys[0]) === name ? [] : [names.push(name) - 1];
-    return ` ${[...allKeys].join('/ ')}/${isPort ? '*' : ''}|${[...fields, ...nameIndex].join(',')}`;
+    return ` ${[...allKeys].join('/ ')}/|${[...fields, ...nameIndex].join(',')}`;
   });
   const countryCodes = [...new Set(cities.map(({ countryCode }) => countryCode))];
   return {
@@ -141,7 +141,7 @@ function buildCityList(sourceDirectory) {
 
   fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(encodeCities(cities))}\n`);
   console.log(
-    `Wrote ${cities.length} cities, of which ${cities.filter(({ isPort }) => isPort).length} are ports, in ` +
+    `Wrote ${cities.length} cities, of which ${cities.filter(({ isPort }) => isPort).length} are in searoute, in ` +
       `${fs.statSync(OUTPUT_PATH).size} bytes. Dropped ${ports.filter((port) => !port).length} suspect ports.`,
   );
 }

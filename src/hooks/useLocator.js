@@ -37,7 +37,8 @@ export function useLocator(onFailure) {
       }
       // A city or position chosen during the wait takes precedence.
       if (preferences.get('prayerLocation') === previousLocation) {
-        if (fix) {
+        // The last known fix can be older than the stored one.
+        if (fix && !(isSilent && fix.timestampMs <= previousLocation.timestampMs)) {
           await saveLocation({ source: 'device', ...fix }).catch((saveError) => (error = saveError));
         } else if (!isSilent && isFocusedRef.current) {
           onFailure(failure);

@@ -1,6 +1,6 @@
 // src/data/cities.json holds { countries, timeZones, names, lines }. lines is one ASCII string, largest city first:
-//   " KEY/ ALIAS/*|COUNTRY,LATITUDE,LONGITUDE,TIME_ZONE_INDEX,NAME_INDEX"
-// The star marks a port, coordinates are in hundredths of a degree, and NAME_INDEX is absent if the name is the
+//   " KEY/ ALIAS/|COUNTRY,LATITUDE,LONGITUDE,TIME_ZONE_INDEX,NAME_INDEX"
+// Coordinates are in hundredths of a degree, and NAME_INDEX is absent if the name is the
 // capitalised key. Hermes stores ASCII at a byte per character and has no JIT, so a search is a native indexOf over
 // that string, and only the lines that match are parsed.
 import { capitalizeWords, normalizeSearchText } from './searchText';
@@ -86,17 +86,16 @@ function parseLine(line) {
     timeZone: timeZones[timeZoneIndex],
     latitude: latitude / 100,
     longitude: longitude / 100,
-    isPort: keys.endsWith('*'),
   };
 }
 
-/** Matches the start of any word of a city or its country, largest first. A blank query gives the largest ports. */
+/** Matches the start of any word of a city or its country, largest first. A blank query gives the largest cities. */
 export function searchCities(query) {
   const normalizedQuery = normalizeSearchText(query);
   if (!normalizedQuery && query.trim()) {
     return [];
   }
-  const lines = normalizedQuery ? findMatchingLines(normalizedQuery) : findLines('*|');
+  const lines = normalizedQuery ? findMatchingLines(normalizedQuery) : findLines('|');
   return [...new Set(lines)].slice(0, MAX_RESULT_COUNT).map(parseLine);
 }
 

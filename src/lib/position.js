@@ -39,15 +39,21 @@ function normalizePositionText(text) {
   );
 }
 
+function splitNumbers(text, digitCount) {
+  // Reports and NMEA sentences run degrees and minutes together: 0606.5 and 10653.2.
+  const joinedPattern = new RegExp(`^(\\d{${digitCount}})(\\d\\d(?:\\.\\d+)?)$`);
+  return text.replace(',', '.').replace(joinedPattern, '$1 $2').split(/[ -]+/).map(Number);
+}
+
 function parseCoordinate(text, axis) {
-  const { maxDegrees, letters } = AXES[axis];
+  const { maxDegrees, digitCount, letters } = AXES[axis];
   const match = text.match(COORDINATE_PATTERN);
   if (!match || (match[1] && match[4])) {
     return { error: text ? 'format' : 'required' };
   }
   const [, leadingLetter, sign, numbers, trailingLetter] = match;
   const letter = leadingLetter || trailingLetter;
-  const [degrees, minutes = 0, seconds = 0] = numbers.replace(',', '.').split(/[ -]+/).map(Number);
+  const [degrees, minutes = 0, seconds = 0] = splitNumbers(numbers, digitCount);
   const magnitude = degrees + minutes / 60 + seconds / 3600;
   if (letter && !letters.includes(letter)) {
     return { error: `${axis}Hemisphere` };

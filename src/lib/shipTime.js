@@ -27,8 +27,11 @@ export function shouldOfferClearing({ shipTime, assignments = [], hasJoiningFlag
   if (!hasJoiningFlag) {
     return Object.values(assignmentStatuses).includes('onboard');
   }
-  return (
-    !assignments.some(({ status }) => status === 'onboard') &&
-    assignments.some(({ id, status }) => status === 'completed' && assignmentStatuses[id] !== 'completed')
-  );
+  // An assignment that was not on the phone when the time was set may be an old one, unless it is the latest.
+  const isLatest = ({ plannedJoin }) =>
+    assignments.every((other) => other.status === 'cancelled' || other.plannedJoin <= plannedJoin);
+  const isNewlyCompleted = (assignment) =>
+    assignment.status === 'completed' &&
+    (assignment.id in assignmentStatuses ? assignmentStatuses[assignment.id] !== 'completed' : isLatest(assignment));
+  return assignments.some(isNewlyCompleted) && !assignments.some(({ status }) => status === 'onboard');
 }

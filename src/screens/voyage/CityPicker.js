@@ -25,9 +25,9 @@ export function CityPicker({ introduction, error, isAdded, onSelect }) {
     const details = [getCountryName(city.countryCode, i18n.language), formatShortPosition(city)];
     return (
       <Row
-        icon={city.isPort ? 'boat-outline' : 'business-outline'}
+        icon="location-outline"
         title={city.name}
-        subtitle={(city.isPort ? [t('voyage.cities.port'), ...details] : details).join(' · ')}
+        subtitle={details.join(' · ')}
         chip={isAdded?.(city) && <Chip tone="success" label={t('voyage.cities.added')} />}
         onPress={() => onSelect(city)}
       />

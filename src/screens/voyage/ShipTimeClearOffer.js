@@ -32,5 +32,5 @@ export function ShipTimeClearOffer() {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl, marginBottom: -space.sm },
 });
