@@ -16,7 +16,8 @@ export function getVacancyStatus(vacancy, today) {
   if (write && write.status !== 'refused') {
     return 'waiting';
   }
-  if (!isVacancyOpen(vacancy, today)) {
+  // The company's date can be a day ahead of the phone's.
+  if (!isVacancyOpen(vacancy, today) || write?.refusal?.code === 'vacancy_closed') {
     return 'closed';
   }
   return countDaysBetween(today, closesAt) <= MAX_CLOSING_DAY_COUNT ? 'closing' : 'open';

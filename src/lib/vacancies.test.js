@@ -18,6 +18,11 @@ test.each([
   expect(canApply({ ...vacancy, write: { status } }, '2027-01-01')).toBe(expected);
 });
 
+test('a vacancy that the server refused as closed is closed, whatever the phone’s date', () => {
+  const write = { status: 'refused', refusal: { code: 'vacancy_closed' } };
+  expect(getVacancyStatus({ ...vacancy, write }, '2027-01-13')).toBe('closed');
+});
+
 test('spellings that differ in case or spacing are one filter value', () => {
   const vacancies = ['Second Officer', 'SECOND  OFFICER'].map((rank) => ({ ...vacancy, rank }));
   const [rank, ...otherRanks] = getFilterValues(vacancies, 'rank');

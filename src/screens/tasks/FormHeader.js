@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { DismissWriteButton } from '../../components/DismissWriteButton';
 import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useToday } from '../../hooks/useCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOutbox } from '../../hooks/useOutbox';
 import { isFormOpen, isFormOverdue, isFormReturned } from '../../lib/forms';
 
 // The navigation bar of a small phone cuts a longer title.
@@ -35,7 +34,6 @@ function LockedStatus({ form }) {
 export function FormHeader({ form }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const outbox = useOutbox();
   const today = useToday();
   const { title } = form.template;
   const isOpen = isFormOpen(form);
@@ -49,9 +47,7 @@ export function FormHeader({ form }) {
       )}
       {!isOpen && <LockedStatus form={form} />}
       {form.write?.status === 'refused' && (
-        <WriteStatus item={form.write}>
-          {!isOpen && <TextButton label={t('outbox.dismiss')} onPress={() => outbox.discard(form.write.id)} />}
-        </WriteStatus>
+        <WriteStatus item={form.write}>{!isOpen && <DismissWriteButton item={form.write} />}</WriteStatus>
       )}
       {isFormReturned(form) && (
         <Callout tone="warning" icon="arrow-undo-outline" title={t('tasks.returned')} message={form.staffComment} />

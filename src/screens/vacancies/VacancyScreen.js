@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, TextButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Callout, ErrorCallout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
 import { useConfirm } from '../../components/Confirmation';
+import { DismissWriteButton } from '../../components/DismissWriteButton';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { MissingRecord } from '../../components/QueryPlaceholder';
@@ -57,7 +58,11 @@ function ApplicationStatus({ vacancy }) {
         </WriteStatus>
       );
     case 'closed':
-      return <Callout tone="neutral" title={t('vacancies.status.closed')} message={t('vacancies.closedHelp')} />;
+      return (
+        !vacancy.write && (
+          <Callout tone="neutral" title={t('vacancies.status.closed')} message={t('vacancies.closedHelp')} />
+        )
+      );
     default:
       return null;
   }
@@ -97,9 +102,7 @@ function VacancyDetails({ vacancy }) {
 }
 
 export function VacancyScreen({ route }) {
-  const { t } = useTranslation();
   const { vacancyId } = route.params;
-  const outbox = useOutbox();
   const vacanciesQuery = useVacancies();
   const vacancy = vacanciesQuery.data?.find(({ id }) => id === vacancyId);
   const application = useApplicationLookup()(vacancyId);
@@ -110,7 +113,7 @@ export function VacancyScreen({ route }) {
         <>
           {application?.status === 'refused' && (
             <WriteStatus item={application}>
-              <TextButton label={t('outbox.dismiss')} onPress={() => outbox.discard(application.id)} />
+              <DismissWriteButton item={application} />
             </WriteStatus>
           )}
           {vacancy ? <VacancyDetails vacancy={vacancy} /> : <MissingRecord />}
