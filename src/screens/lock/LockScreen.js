@@ -52,7 +52,7 @@ export function LockScreen() {
   });
 
   return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.screen, { paddingTop: insets.top }]}>
+    <View style={[StyleSheet.absoluteFill, styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.hero}>
