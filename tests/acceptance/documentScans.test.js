@@ -42,7 +42,7 @@ test('downloaded scans open and can be shared with the network off from launch',
   const app = await onlineApp.restart();
   await app.openScreen('Joining');
 
-  await press(/Passport.*X1234567/);
+  await press(/^Passport/);
   await press('Next page');
   await screen.findByLabelText('Page 2');
   await press('Share this page');

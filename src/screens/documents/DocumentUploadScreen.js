@@ -16,7 +16,7 @@ import { ExtractionStep, UploadStep } from './UploadStep';
 function SendingStep({ item }) {
   return (
     <UploadStep status={useUploadProgress(item).status}>
-      <OutboxItemCard item={item} />
+      <OutboxItemCard item={item} isOnOwnScreen />
     </UploadStep>
   );
 }

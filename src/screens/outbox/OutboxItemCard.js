@@ -16,7 +16,8 @@ import { space } from '../../theme';
 
 const STATUS_TONES = { waiting: 'neutral', sending: 'info', held: 'neutral', paused: 'warning' };
 
-export function OutboxItemCard({ item }) {
+/** isOnOwnScreen hides the action that opens the item's screen. */
+export function OutboxItemCard({ item, isOnOwnScreen = false }) {
   const { t } = useTranslation();
   const { formatBytes, formatError, formatTimeWithDate } = useFormatters();
   const outbox = useOutbox();
@@ -52,7 +53,7 @@ export function OutboxItemCard({ item }) {
         <View style={styles.actions}>
           {renderAction('outbox.dismiss', discardItem, 'secondary')}
           {renderAction('common.tryAgain', () => outbox.resume(item.id))}
-          {renderAction('outbox.open', () => openScreen(screen, params))}
+          {!isOnOwnScreen && renderAction('outbox.open', () => openScreen(screen, params))}
         </View>
       </RowGroup>
     );
