@@ -31,7 +31,8 @@ export async function startLink(serverUrl) {
           reply.resume();
           request.socket.destroy();
         } else {
-          reply.pipe(response.writeHead(reply.statusCode, reply.headers));
+          // Without keep-alive, cutConnections leaves no dead socket in the client's pool.
+          reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, connection: 'close' }));
         }
       });
       upstreamRequest.on('error', () => request.socket.destroy());
