@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDecimal } from '../lib/money';
 import { useUserScope } from './useAppContext';
+import { useAppLock } from './useAppLock';
 import { useIsOnline } from './useConnection';
 import { useFormatters } from './useFormatters';
 import { useResource } from './useResource';
@@ -11,13 +12,14 @@ import { useResource } from './useResource';
 export function usePayslips() {
   const { cache } = useUserScope();
   const isOnline = useIsOnline();
+  const { isLocked } = useAppLock();
 
   useEffect(() => {
     // A refresh never prefetches payslips, so a screen that was opened offline asks again on reconnection.
-    if (isOnline && cache.getData('payslips') === undefined) {
+    if (isOnline && !isLocked && cache.getData('payslips') === undefined) {
       cache.queryClient.prefetchQuery(cache.getQueryOptions('payslips'));
     }
-  }, [cache, isOnline]);
+  }, [cache, isOnline, isLocked]);
 
   return useResource('payslips');
 }
