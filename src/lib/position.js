@@ -104,9 +104,9 @@ export function formatPosition({ latitude, longitude }) {
   return `${formatCoordinate(latitude, 'latitude')} ${formatCoordinate(longitude, 'longitude')}`;
 }
 
-/** Whole degrees: 6°S 107°E. */
+/** Whole degrees, with a no-break space: 6°S 107°E. */
 export function formatShortPosition(position) {
   return Object.entries(AXES)
     .map(([axis, { letters }]) => `${Math.round(Math.abs(position[axis]))}°${letters[position[axis] < 0 ? 1 : 0]}`)
-    .join(' ');
+    .join('\u00a0');
 }
