@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { App } from '../../src/App';
 import { openScreen } from '../../src/lib/routes';
@@ -14,6 +15,7 @@ const navigationRef = createNavigationContainerRef();
 window.seabag = {
   context,
   getScope: () => context.session.store.getState().scope,
+  setFontScale: (fontScale) => Object.assign(Dimensions.get('window'), { fontScale }),
   openScreen(name, params) {
     const { featureFlags } = window.seabag.getScope().accountStore.getState().user;
     openScreen(navigationRef, { name, params, featureFlags });

@@ -11,7 +11,7 @@ const { captureScene } = require('./scene');
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
-const SHEET_COLUMN_COUNT = 4;
+const SHEET_COLUMN_COUNT = 5;
 const VARIANTS = Object.fromEntries(
   ['light', 'dark'].flatMap((colorScheme) =>
     [390, 320].flatMap((width) =>
@@ -19,6 +19,7 @@ const VARIANTS = Object.fromEntries(
     ),
   ),
 );
+VARIANTS['large-text'] = { colorScheme: 'light', width: 390, language: 'id', fontScale: 2 };
 
 async function writeContactSheets(browser, imagePaths, pathPrefix) {
   const page = await browser.newPage({ viewport: { width: 100, height: 100 } });

@@ -1,5 +1,6 @@
 const { openPreview } = require('../tools/browser');
 const { createOffice } = require('../tools/office');
+const { enlargeText } = require('./largeText');
 
 const SETTLE_MS = 500;
 const ACTION_TIMEOUT_MS = 30_000;
@@ -78,7 +79,10 @@ async function openScene(scene, { browser, previewUrl, server, variant, sessions
     browser,
     previewUrl,
     apiUrl: server.url,
-    viewport: { width: variant.width, height: scene.height ?? (variant.width === 320 ? 640 : 800) },
+    viewport: {
+      width: variant.width,
+      height: (scene.height ?? (variant.width === 320 ? 640 : 800)) * (variant.fontScale ? 1.5 : 1),
+    },
     deviceScaleFactor: 2,
     colorScheme: variant.colorScheme,
     locale: variant.language,
@@ -90,6 +94,7 @@ async function openScene(scene, { browser, previewUrl, server, variant, sessions
 
   async function start() {
     await page.getByRole('textbox').waitFor();
+    await page.evaluate((fontScale) => window.seabag.setFontScale(fontScale), variant.fontScale ?? 1);
     await scene.beforeSignIn?.(tools);
     if (scene.email) {
       await signIn({ page, server, sessions, email: scene.email });
@@ -112,6 +117,7 @@ async function captureScene(scene, { imagePath, runsAxe, ...environment }) {
     problems.push(error.message);
   }
   await page.waitForTimeout(SETTLE_MS);
+  await (environment.variant.fontScale && page.evaluate(enlargeText, environment.variant.fontScale));
   await page.screenshot({ path: imagePath });
   problems.push(...(runsAxe ? await findAccessibilityProblems(page) : []));
   await page.context().close();
