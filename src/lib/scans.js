@@ -1,14 +1,16 @@
+import { groupByType } from './documents';
+
 /** An archived passport may hold a live visa. */
 function isRetained(document) {
   return !document.archivedAt || document.type === 'passport';
 }
 
-/** The documents whose scans the joining pack holds: the current passport first, then archived passports. */
+/** The documents whose scans the joining pack holds, in the order of their types, so the current passport is first. */
 export function selectPackDocuments(documents) {
-  const getRank = ({ type, archivedAt }) => (type === 'passport' ? Number(Boolean(archivedAt)) : 2);
-  return documents
+  const packDocuments = documents
     .filter((document) => document.status === 'verified' && document.fileKeys.length > 0 && isRetained(document))
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((first, second) => Boolean(first.archivedAt) - Boolean(second.archivedAt));
+  return groupByType(packDocuments).flatMap(({ items }) => items);
 }
 
 export function listRetainedFileKeys(documents) {
