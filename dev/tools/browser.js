@@ -53,6 +53,8 @@ async function servePreview() {
 async function openPreview({ browser, previewUrl, apiUrl, ...contextOptions }) {
   const browserContext = await browser.newContext({ viewport: { width: 390, height: 844 }, ...contextOptions });
   await browserContext.addInitScript((url) => (window.seabagApiUrl = url), apiUrl);
+  // Against a running preview, Metro's sockets would reload the page whenever a file is saved.
+  await browserContext.routeWebSocket(/\/(hot|message)$/, () => {});
   const page = await browserContext.newPage();
   await page.goto(previewUrl, { timeout: 180_000 });
   return page;
