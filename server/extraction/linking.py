@@ -110,6 +110,8 @@ def calculate_phrase_cost(label: Label, value: Span) -> float:
     """Any text can be a phrase, so doubt one that is illegible or may be part of the label."""
     cost = calculate_cost(label, value, max_gap_word_count=0, max_row_offset=MAX_PHRASE_ROW_OFFSET)
     cost += 4 * max(0.9 - value.confidence, 0)
+    if label.kind.endswith("name") and re.search(r"\d\d", value.text[:8]):
+        return float("inf")
     gap = label.span.block.text[label.span.end : value.start]
     is_same_line = get_arrangement(label.span, value) == Arrangement.SAME_LINE
     if is_same_line and label.kind not in PROSE_KINDS and not re.search("[:\t]", gap):
@@ -129,8 +131,8 @@ def calculate_cost(label: Label, value: Span, max_gap_word_count: int, max_row_o
 
 def is_inside_sentence(label: Label) -> bool:
     """A label that more words follow says nothing about the cells around it. A decoy may still claim one."""
-    pattern = r" \w" if label.kind in PROSE_KINDS else r",?\s[a-z]+\s[a-z]+"
-    return re.match(pattern, label.span.following_text) is not None and not label.kind.startswith(("other", "birth"))
+    pattern = r" \w" if label.kind in PROSE_KINDS else r",?\s[a-z]+(?: [a-z]|\n)"
+    return re.match(pattern, label.span.following_text) is not None and not label.kind.startswith("other")
 
 
 def calculate_sentence_cost(label: Span, value: Span, max_gap_word_count: int) -> float:

@@ -1,6 +1,5 @@
 """Read the text lines of a photo or scan: find the document, straighten it, and run OCR on it."""
 
-import re
 import time
 from pathlib import Path
 
@@ -10,6 +9,7 @@ from PIL import Image
 
 from extraction import straightening
 from extraction.layout import Box, Matrix, Page, merge_boxes
+from extraction.mrz import normalize_character
 from extraction.ocr import detect_quads, recognize_line
 from extraction.words import read_line
 
@@ -19,6 +19,8 @@ ORIENTATION_SAMPLE_COUNT = 6
 SAMPLE_ASPECT_RATIO = 7
 MIN_MRZ_ASPECT_RATIO = 11
 MAX_MRZ_SAMPLE_COUNT = 40
+MIN_FILLER_COUNT = 4
+SPARSE_LINE_COUNT = 12
 # Long side in pixels of the straightened image, and of the copy in which lines are detected.
 MAX_IMAGE_SIDE = 2000
 MAX_DETECTION_SIDE = 1280
@@ -76,17 +78,22 @@ def is_upside_down(image: NDArray, samples: list[NDArray]) -> bool:
 
 
 def find_mrz_quad(image: NDArray, quads: list[NDArray], deadline: float) -> NDArray | None:
-    """Return a line of the MRZ in reading direction. Its fillers are read as < when upright and > when inverted."""
+    """Return a line of the MRZ in reading direction, which is towards the end that has more fillers."""
     lines = map(straightening.align_with_long_side, quads)
     long_lines = [quad for quad in lines if straightening.is_elongated(quad, MIN_MRZ_ASPECT_RATIO)]
     long_lines.sort(key=lambda quad: -straightening.measure_quad(quad)[0])
     for quad in long_lines[:MAX_MRZ_SAMPLE_COUNT]:
-        for candidate in (quad, straightening.flip_quad(quad)):
-            sample = recognize_line(image, cut_sample(candidate, 0.9)) if time.monotonic() < deadline else None
-            if sample and re.search("<<<", sample.text):
-                samples = [cut_sample(candidate, position) for position in (0, 0.5, 1)]
-                return straightening.flip_quad(candidate) if is_upside_down(image, samples) else candidate
+        if time.monotonic() >= deadline:
+            break
+        start_count, end_count = (count_fillers(image, cut_sample(quad, position)) for position in (0.1, 0.9))
+        if max(start_count, end_count) >= MIN_FILLER_COUNT:
+            return quad if end_count > start_count else straightening.flip_quad(quad)
     return None
+
+
+def count_fillers(image: NDArray, quad: NDArray) -> int:
+    line = recognize_line(image, quad)
+    return sum(normalize_character(character) == "<" for character in line.text) if line else 0
 
 
 def locate_data_page(
@@ -112,7 +119,8 @@ def locate_text(image: NDArray, lines: list[NDArray], quads: list[NDArray]) -> t
         lines = [straightening.flip_quad(quad) for quad in lines]
     matrix = straightening.calculate_straightening(lines)
     # The survey misses much of a document that is small in the photo, so look well around what it found.
-    return matrix, add_margin(straightening.calculate_bounds(quads, matrix), min_side=0.5 * max(image.shape))
+    min_side = (0.8 if len(lines) < SPARSE_LINE_COUNT else 0.5) * max(image.shape)
+    return matrix, add_margin(straightening.calculate_bounds(quads, matrix), min_side)
 
 
 def add_margin(box: Box, min_side: float) -> Box:

@@ -13,6 +13,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from extraction.dates import find_dates
 from extraction.layout import Block, Box, Glyph, join_blocks
 from extraction.ocr import recognize_line
 from extraction.straightening import crop_quad, cut_quad, measure_quad
@@ -50,7 +51,8 @@ def read_line(image: NDArray, quad: NDArray) -> Block | None:
     reread_line = restore_slashes(reduce(join_parts, parts), line)
     # A line that is only blurred loses text here, and keeps its first reading.
     is_blurred = count_legible_characters(reread_line) < MIN_RETAINED_FRACTION * count_legible_characters(line)
-    return line if is_blurred else reread_line
+    has_lost_date = len(find_dates(reread_line.text)) < len(find_dates(line.text))
+    return line if is_blurred or has_lost_date else reread_line
 
 
 def restore_slashes(reread_line: Block, first_line: Block) -> Block:
