@@ -11,6 +11,9 @@ const apiUrl = window.seabagApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 const context = createAppContext({ device: createPreviewDevice(), apiUrl });
 const navigationRef = createNavigationContainerRef();
 
+// A phone's multiline input grows with its text; a textarea has two rows.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 // For the browser console and the screenshot tool.
 window.seabag = {
   context,

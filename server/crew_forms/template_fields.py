@@ -65,6 +65,9 @@ def clean_template_fields(raw_fields: Any) -> list[dict[str, Any]]:
 
     fields_by_key: dict[str, dict[str, Any]] = {}
     for field in serializer.data:
+        # A JavaScript client loses this property whenever it copies the answers by assignment.
+        if field["key"] == "__proto__":
+            raise ValidationError("key=__proto__ is reserved.", code="reserved_key")
         if field["key"] in fields_by_key:
             raise ValidationError(f"key={field['key']} is used by two fields.", code="duplicate_key")
         fields_by_key[field["key"]] = {**field, "label": field["label"] or field["key"]}

@@ -1,5 +1,8 @@
 // Input is what the API takes: { answers, signerName, attested }. Values are react-hook-form's, where an answer is
 // named by its field's index, because that library gives keys such as "0" or "constructor" a meaning of their own.
+import { isSignatureImage } from './signatures';
+
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 
 export function getFieldName(fieldIndex) {
   return `field${fieldIndex}`;
@@ -14,10 +17,32 @@ function trimAnswer(value) {
   return typeof value === 'string' ? value.trim() : value;
 }
 
+function isAnswerCompatible({ type, options }, answer) {
+  switch (type) {
+    case 'bool':
+      return typeof answer === 'boolean';
+    case 'choice':
+      return options.includes(answer);
+    case 'date':
+      return DATE_PATTERN.test(answer);
+    case 'text':
+      return typeof answer === 'string' && !isSignatureImage(answer);
+    case 'signature':
+      return typeof answer === 'string';
+    default:
+      return answer !== undefined;
+  }
+}
+
+/** Omits an answer that no longer suits its field: the office can replace the template under unsent input. */
 export function convertInputToValues(fields, { answers, signerName, attested }) {
   const answersByKey = new Map(Object.entries(answers));
+  const getValue = (field) => {
+    const answer = answersByKey.get(field.key);
+    return isAnswerCompatible(field, answer) ? answer : null;
+  };
   return {
-    ...Object.fromEntries(fields.map(({ key }, index) => [getFieldName(index), answersByKey.get(key) ?? null])),
+    ...Object.fromEntries(fields.map((field, index) => [getFieldName(index), getValue(field)])),
     signerName: signerName ?? '',
     attested: Boolean(attested),
   };

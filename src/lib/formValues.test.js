@@ -33,9 +33,20 @@ test('a text condition ignores surrounding spaces, as the server does', () => {
 });
 
 test('keys that have a meaning in JavaScript survive a round trip', () => {
-  const fields = ['0', 'constructor', '__proto__', 'toString'].map((key) => ({ key }));
-  const json = '{"0":"a","constructor":false,"__proto__":"b"}';
+  const fields = ['0', 'constructor', 'prototype', 'toString'].map((key) => ({ key }));
+  const json = '{"0":"a","constructor":false,"prototype":"b"}';
   expect(JSON.stringify(convertValuesToInput(fields, buildValues(fields, JSON.parse(json))).answers)).toBe(json);
+});
+
+test.each([
+  [{ type: 'text' }, true],
+  [{ type: 'text' }, 'data:image/png;base64,AAAA'],
+  [{ type: 'bool' }, 'Yes'],
+  [{ type: 'date' }, 'Last March'],
+  [{ type: 'choice', options: ['Halal'] }, 'Vegan'],
+  [{ type: 'signature' }, false],
+])('a field replaced by %j omits answer=%j', (field, answer) => {
+  expect(buildValues([{ key: 'a', ...field }], { a: answer }).field0).toBeNull();
 });
 
 test('progress counts the attestation and name, and no unanswered optional field', () => {

@@ -1,6 +1,11 @@
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 import { encodeSignatureImage } from '../lib/signatures';
 
+// axios copies an object body without its "constructor" and "prototype" properties, which are valid field keys.
+function postAnswers(api, url, body, config) {
+  return api.send('POST', url, JSON.stringify(body), { ...config, headers: { 'Content-Type': 'application/json' } });
+}
+
 /** @returns {Promise<Schemas['Form'][]>} */
 export function fetchForms(api, config) {
   return api.get('/forms', config);
@@ -11,7 +16,7 @@ export function fetchForms(api, config) {
  * @returns {Promise<Schemas['Form']>}
  */
 export function saveFormDraft(api, formId, body, config) {
-  return api.send('POST', `/forms/${formId}/draft`, body, config);
+  return postAnswers(api, `/forms/${formId}/draft`, body, config);
 }
 
 /**
@@ -19,7 +24,7 @@ export function saveFormDraft(api, formId, body, config) {
  * @returns {Promise<Schemas['Form']>}
  */
 export function submitForm(api, formId, body, config) {
-  return api.send('POST', `/forms/${formId}/submit`, body, config);
+  return postAnswers(api, `/forms/${formId}/submit`, body, config);
 }
 
 /** @returns {Promise<string>} A PNG data URL. */

@@ -141,6 +141,18 @@ test('a field with requiredIf is required only while its condition holds', async
   expect((await fetchForm(app)).answers).toEqual({ takes_medication: false });
 });
 
+test('answers reach the server under keys that have a meaning in JavaScript', async () => {
+  const keys = ['0', 'constructor', 'prototype'];
+  const { app } = await openForm(keys.map((key) => ({ key, type: 'text', label: `Question ${key}` })));
+  for (const key of keys) {
+    await fill(`Question ${key}`, 'Yes');
+  }
+
+  await submitForm();
+
+  expect(Object.keys((await fetchForm(app)).answers)).toEqual(keys);
+});
+
 test('typed text survives a restart without Save', async () => {
   const { app, formId } = await openForm([AIRPORT_FIELD]);
   await fill('Home airport', 'Makassar');

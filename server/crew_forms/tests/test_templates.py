@@ -19,6 +19,7 @@ def build_text_fields(count):
     ("fields", "expected_code"),
     [
         ([TEXT, TEXT], "duplicate_key"),
+        ([{**TEXT, "key": "__proto__"}], "reserved_key"),
         ([{**CHOICE, "options": []}], "missing_options"),
         ([{**CHOICE, "options": ["Halal", "Halal"]}], "duplicate_option"),
         ([{**TEXT, "options": ["Halal"]}], "unexpected_options"),

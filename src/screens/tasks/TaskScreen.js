@@ -21,7 +21,6 @@ export function TaskScreen({ navigation, route }) {
     return <QueryScreen query={formsQuery}>{() => <MissingRecord />}</QueryScreen>;
   }
   // The office can replace the template of a form that has not been started, which leaves the revision as it is.
-  const fieldKeys = form.template.fields.map(({ key }) => key);
-  const editorKey = [form.id, form.revision, isFormOpen(form), ...fieldKeys].join();
+  const editorKey = JSON.stringify([form.id, form.revision, isFormOpen(form), form.template.fields]);
   return <FormEditor key={editorKey} form={form} onRefresh={formsQuery.refetch} />;
 }
