@@ -38,6 +38,15 @@ const scenes = [
       await tools.press('payslips.mail.send');
     },
   },
+  {
+    name: 'payslip-mail-sent',
+    email,
+    async run(tools) {
+      await openLatestPayslip(tools);
+      await tools.press('payslips.mail.send');
+      await tools.waitForText('payslips.mail.sendAgain');
+    },
+  },
   { name: 'payslips-large', email: LARGE_AMOUNT_EMAIL, beforeSignIn: createLargePayslip, run: openPayslips },
   {
     name: 'payslip-large',
@@ -57,6 +66,14 @@ const scenes = [
   { name: 'payslips-empty', email: 'budi@example.com', run: openPayslips },
   { name: 'payslips-loading', email, beforeSignIn: ({ stallRoute }) => stallRoute('/payslips'), run: openPayslips },
   { name: 'finance', email, run: openFinance },
+  {
+    name: 'finance-advances',
+    email,
+    async run(tools) {
+      await openFinance(tools);
+      await tools.page.getByText(await tools.translate('finance.groups.advance'), { exact: true }).click();
+    },
+  },
   { name: 'finance-empty', email: 'budi@example.com', run: openFinance },
   { name: 'finance-error', email, beforeSignIn: ({ failRoute }) => failRoute('/finance'), run: openFinance },
 ];

@@ -1,4 +1,5 @@
 const email = 'rizky@example.com';
+const LONG_RANK = 'Senior Electro-Technical Officer with High Voltage Training';
 const openVacancies = ({ openScreen }) => openScreen('Vacancies');
 
 async function openVacancy({ getResource, openScreen }, { applied }) {
@@ -15,6 +16,22 @@ async function sendApplication(tools) {
   await openVacancy(tools, { applied: false });
   await tools.press('vacancies.apply');
   await tools.press('vacancies.confirm');
+}
+
+function createLongVacancy({ office }) {
+  return office.putRecord('vacancies', {
+    externalId: 'long-names',
+    rank: LONG_RANK,
+    vesselType: 'Dynamically positioned offshore construction support vessel',
+    joinWindow: 'Between the second half of February and the end of March',
+    requirements: '',
+    closesAt: '2099-12-31',
+  });
+}
+
+async function filterByLongRank(tools) {
+  await openVacancies(tools);
+  await chooseFilter(tools, 'rank', LONG_RANK);
 }
 
 const scenes = [
@@ -36,7 +53,23 @@ const scenes = [
     },
   },
   { name: 'tab', email: 'applicant@example.com', run: openVacancies },
+  {
+    name: 'filter-sheet',
+    email,
+    async run(tools) {
+      await openVacancies(tools);
+      await tools.press('vacancies.filters.rank.any');
+    },
+  },
   { name: 'detail', email, run: (tools) => openVacancy(tools, { applied: false }) },
+  {
+    name: 'confirmation',
+    email,
+    async run(tools) {
+      await openVacancy(tools, { applied: false });
+      await tools.press('vacancies.apply');
+    },
+  },
   { name: 'applied', email, run: (tools) => openVacancy(tools, { applied: true }) },
   {
     name: 'waiting',
@@ -53,6 +86,24 @@ const scenes = [
       await tools.failRoute('/vacancies/*/apply', 409, 'vacancy_closed');
       await sendApplication(tools);
       await tools.waitForText('errors.vacancy_closed');
+    },
+  },
+  { name: 'long-names', email, beforeSignIn: createLongVacancy, run: filterByLongRank },
+  {
+    name: 'long-names-detail',
+    email,
+    beforeSignIn: createLongVacancy,
+    async run(tools) {
+      await filterByLongRank(tools);
+      await tools.page.getByRole('button', { name: `${LONG_RANK},` }).click();
+    },
+  },
+  {
+    name: 'empty',
+    email,
+    async run(tools) {
+      await tools.page.evaluate(() => window.seabag.getScope().cache.updateData('vacancies', () => []));
+      await openVacancies(tools);
     },
   },
   { name: 'loading', email, beforeSignIn: ({ stallRoute }) => stallRoute('/vacancies'), run: openVacancies },
