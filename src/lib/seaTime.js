@@ -1,4 +1,5 @@
 import { addDays, addMonths, countDaysBetween } from './dates';
+import { normalizeText } from './text';
 
 // STCW regulation I/1 counts 30 days as a month when service is made up of shorter periods.
 export const DAYS_PER_MONTH = 30;
@@ -24,11 +25,6 @@ function countDistinctDays(ranges, firstCountedDay = -Infinity) {
   return dayCount;
 }
 
-/** Ignores the differences of case and spacing that an office's records accumulate. */
-function getGroupKey(text) {
-  return text.trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 export function sumCreditedDays(entries) {
   return entries.reduce((total, { creditedDayCount }) => total + creditedDayCount, 0);
 }
@@ -36,7 +32,7 @@ export function sumCreditedDays(entries) {
 function groupCreditedDays(contracts, fieldName) {
   const groups = new Map();
   for (const contract of contracts.filter(({ dayCount }) => dayCount > 0)) {
-    const key = getGroupKey(contract[fieldName]);
+    const key = normalizeText(contract[fieldName]);
     const { name = contract[fieldName].trim(), creditedDayCount = 0 } = groups.get(key) ?? {};
     groups.set(key, { name, creditedDayCount: creditedDayCount + contract.creditedDayCount });
   }

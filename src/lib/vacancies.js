@@ -1,4 +1,5 @@
 import { countDaysBetween } from './dates';
+import { normalizeText } from './text';
 
 const MAX_CLOSING_DAY_COUNT = 7;
 
@@ -25,11 +26,6 @@ export function getVacancyStatus(vacancy, today) {
 
 export function canApply(vacancy, today) {
   return ['open', 'closing'].includes(getVacancyStatus(vacancy, today));
-}
-
-// Ranks and vessel types are free text from the company's system.
-function normalizeText(text) {
-  return text.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
 /** Returns the distinct values of property, sorted. */
