@@ -23,6 +23,15 @@ body { -webkit-user-select: none; user-select: none; touch-action: none; }
 </html>`;
 }
 
+const MIN_SIGNATURE_SIZE_PIXELS = 16;
+
+/** Takes the cropped image, whose PNG header holds its width and height. An accidental tap leaves only a dot. */
+function isDot(dataUrl) {
+  const header = Uint8Array.from(atob(dataUrl.split(',')[1].slice(0, 32)), (character) => character.charCodeAt(0));
+  const view = new DataView(header.buffer);
+  return Math.max(view.getUint32(16), view.getUint32(20)) < MIN_SIGNATURE_SIZE_PIXELS;
+}
+
 const WEB_VIEW_PROPS = { cacheEnabled: false, overScrollMode: 'never' };
 
 /** Fills its parent. ref gets clear(), and read(), which answers through onRead with a PNG data URL, or null if empty. */
@@ -47,7 +56,7 @@ function SignaturePad({ ref, inkColor, paperColor, onBegin, onRead }) {
       webviewContainerStyle={{ backgroundColor: paperColor }}
       webviewProps={WEB_VIEW_PROPS}
       onBegin={onBegin}
-      onOK={onRead}
+      onOK={(dataUrl) => onRead(isDot(dataUrl) ? null : dataUrl)}
       onEmpty={() => onRead(null)}
     />
   );

@@ -13,6 +13,10 @@ jest.mock('react-native-webview', () => ({
   },
 }));
 
+// PNG headers of 379 × 184 and 6 × 6 pixels.
+const STROKE_IMAGE = 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAXsAAAC4';
+const DOT_IMAGE = 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAYAAAAG';
+
 function renderPad(props) {
   render(<signature.SignaturePad inkColor="#0A0A0A" {...props} />);
   return screen.getByTestId('web-view');
@@ -38,9 +42,10 @@ test.each([
 });
 
 test.each([
-  ['data:image/png;base64,AAAA', 'data:image/png;base64,AAAA'],
-  ['EMPTY', null],
-])('the message %s is read as %s', (data, expected) => {
+  ['a stroke is read as its image', STROKE_IMAGE, STROKE_IMAGE],
+  ['a dot is read as null', DOT_IMAGE, null],
+  ['an empty pad is read as null', 'EMPTY', null],
+])('%s', (_title, data, expected) => {
   const onRead = jest.fn();
 
   fireEvent(renderPad({ onRead }), 'message', { nativeEvent: { data } });

@@ -40,6 +40,7 @@ const scenes = [
   },
   {
     name: 'payslip-mail-sent',
+    height: 1100,
     email,
     async run(tools) {
       await openLatestPayslip(tools);

@@ -56,7 +56,18 @@ const scenes = [
       await drawSignature(tools);
     },
   },
+  {
+    name: 'signing-empty',
+    email,
+    async run(tools) {
+      await openForm(tools, 'Pre-joining');
+      await tools.press('tasks.signature.tapToSign');
+      await tools.press('common.done');
+      await tools.waitForText('tasks.signature.empty');
+    },
+  },
   { name: 'returned', email, run: (tools) => openForm(tools, 'Uniform') },
+  { name: 'accepted', email, run: (tools) => openForm(tools, 'Bank') },
   { name: 'submitted', email, run: (tools) => openForm(tools, 'Drug') },
   {
     name: 'submitted-offline',

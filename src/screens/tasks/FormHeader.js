@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../components/Callout';
@@ -8,8 +10,8 @@ import { useToday } from '../../hooks/useCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isFormOpen, isFormOverdue, isFormReturned } from '../../lib/forms';
 
-// The navigation bar of a small phone cuts a longer title.
-const MAX_BAR_TITLE_LENGTH = 26;
+// The navigation bar of a small phone truncates a longer title.
+const MAX_BAR_TITLE_LENGTH = 24;
 
 function LockedStatus({ form }) {
   const { t } = useTranslation();
@@ -30,17 +32,22 @@ function LockedStatus({ form }) {
   );
 }
 
-/** What the user has to know before the first question. */
+/** The title, in the navigation bar if it fits there, and the form's status. */
 export function FormHeader({ form }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const navigation = useNavigation();
   const today = useToday();
   const { title } = form.template;
   const isOpen = isFormOpen(form);
+  const isTitleLong = title.length > MAX_BAR_TITLE_LENGTH;
+  const barTitle = isTitleLong ? t('tasks.detailTitle') : title;
+
+  useLayoutEffect(() => navigation.setOptions({ title: barTitle }), [navigation, barTitle]);
 
   return (
     <>
-      {title.length > MAX_BAR_TITLE_LENGTH && (
+      {isTitleLong && (
         <Text variant="subtitle" role="heading">
           {title}
         </Text>

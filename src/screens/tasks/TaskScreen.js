@@ -1,21 +1,12 @@
-import { useLayoutEffect } from 'react';
-
 import { MissingRecord } from '../../components/QueryPlaceholder';
 import { QueryScreen } from '../../components/Screen';
 import { useForms } from '../../hooks/useForms';
 import { isFormOpen } from '../../lib/forms';
 import { FormEditor } from './FormEditor';
 
-export function TaskScreen({ navigation, route }) {
+export function TaskScreen({ route }) {
   const formsQuery = useForms();
   const form = formsQuery.data?.find(({ id }) => id === route.params.formId);
-  const title = form?.template.title;
-
-  useLayoutEffect(() => {
-    if (title) {
-      navigation.setOptions({ title });
-    }
-  }, [navigation, title]);
 
   if (!form) {
     return <QueryScreen query={formsQuery}>{() => <MissingRecord />}</QueryScreen>;
