@@ -28,6 +28,21 @@ export function createFiles(backend, { readTemporaryFile, createUri, createFile 
     writeBytes: async (path, bytes) => void (await backend.set(path, bytes)),
     readBytes: async (path, offset, length) => new Uint8Array((await readFile(path)).subarray(offset, offset + length)),
 
+    getSize: async (path) => (await backend.get(path))?.length ?? 0,
+
+    async appendBytes(path, bytes) {
+      const earlierBytes = (await backend.get(path)) ?? [];
+      const content = new Uint8Array(earlierBytes.length + bytes.length);
+      content.set(earlierBytes);
+      content.set(bytes, earlierBytes.length);
+      await backend.set(path, content);
+    },
+
+    async move(sourcePath, targetPath) {
+      await backend.set(targetPath, await readFile(sourcePath));
+      await backend.delete(sourcePath);
+    },
+
     async list(directory) {
       const paths = await listPaths(directory);
       return [...new Set(paths.map((path) => path.slice(directory.length + 1).split('/')[0]))];

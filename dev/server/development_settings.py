@@ -11,8 +11,10 @@ CORS_ALLOW_HEADERS = [
     "authorization",
     "content-type",
     "idempotency-key",
+    "if-range",
+    "range",
     "tus-resumable",
     "upload-length",
     "upload-offset",
 ]
-CORS_EXPOSE_HEADERS = ["location", "seabag-api", "upload-length", "upload-offset"]
+CORS_EXPOSE_HEADERS = ["content-range", "location", "seabag-api", "upload-length", "upload-offset"]

@@ -1,13 +1,16 @@
 """The private files of a document."""
 
 import secrets
+from http import HTTPStatus
 from pathlib import PurePosixPath
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpResponse
+from django.http.request import HttpHeaders
 from django.utils.http import content_disposition_header
 
+from documents.byte_ranges import parse_byte_range
 from documents.models import Document, delete_files_on_commit
 from documents.preparation import PDF_MIME, PreparedFiles
 
@@ -31,14 +34,23 @@ def save_with_files(*, document: Document, files: PreparedFiles) -> None:
     delete_files_on_commit(previous_keys)
 
 
-def build_file_response(*, document: Document, index: int) -> HttpResponse:
-    """Return one file of the document. The caller has checked access."""
+def build_file_response(*, document: Document, index: int, request_headers: HttpHeaders | None = None) -> HttpResponse:
+    """Return one file of the document, or the range that request_headers name. The caller has checked access."""
     if not 0 <= index < len(document.file_keys):
         raise Http404(f"document_id={document.id} has no file at index={index}.")
-    file_key = document.file_keys[index]
+    file_path = PurePosixPath(document.file_keys[index])
+    file_name = f"{document.type}-{index + 1}{file_path.suffix}"
+    etag = f'"{file_path.name}"'
+    headers = {"Content-Disposition": content_disposition_header(False, file_name), "ETag": etag}
+    response = HttpResponse(content_type=document.mime, headers=headers)
     # Under ASGI, FileResponse also reads the whole file into memory, and warns about it.
-    with default_storage.open(file_key) as file:
-        content = file.read()
-    file_name = f"{document.type}-{index + 1}{PurePosixPath(file_key).suffix}"
-    headers = {"Content-Length": len(content), "Content-Disposition": content_disposition_header(False, file_name)}
-    return HttpResponse(content, content_type=document.mime, headers=headers)
+    with default_storage.open(str(file_path)) as file:
+        if request_headers and (offsets := parse_byte_range(request_headers, etag=etag, size_bytes=file.size)):
+            file.seek(offsets.start)
+            response.content = file.read(len(offsets))
+            response.status_code = HTTPStatus.PARTIAL_CONTENT
+            response["Content-Range"] = f"bytes {offsets[0]}-{offsets[-1]}/{file.size}"
+        else:
+            response.content = file.read()
+    response["Content-Length"] = len(response.content)
+    return response

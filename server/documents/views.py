@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import status
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
@@ -95,7 +95,18 @@ class DocumentArchiveView(DocumentsView):
 
 
 class DocumentFileView(DocumentsView):
-    @extend_schema(responses={(200, JPEG_MIME): OpenApiTypes.BINARY, (200, PDF_MIME): OpenApiTypes.BINARY})
+    @extend_schema(
+        parameters=[
+            OpenApiParameter("Range", location="header", description="bytes=FIRST-LAST, or bytes=FIRST- for the rest."),
+            OpenApiParameter("If-Range", location="header", description="The file key, in double quotes."),
+        ],
+        responses={(code, mime): OpenApiTypes.BINARY for code in (200, 206) for mime in (JPEG_MIME, PDF_MIME)},
+    )
     def get(self, request: Request, id: UUID, index: int) -> HttpResponse:
-        """One stored file of a document, by its index in fileKeys."""
-        return build_file_response(document=self.user.documents.get(pk=id), index=index)
+        """One stored file of a document, by its index in fileKeys.
+
+        With Range the reply is 206 with Content-Range, or the whole file if If-Range is not its current key.
+        Refusal code: range_not_satisfiable.
+        """
+        document = self.user.documents.get(pk=id)
+        return build_file_response(document=document, index=index, request_headers=request.headers)

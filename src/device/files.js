@@ -41,6 +41,20 @@ export const files = {
   writeText: writeAtomically,
   writeBytes: writeAtomically,
 
+  /** Creates the file if it is missing. Not atomic: a crash can leave a prefix of bytes. */
+  async appendBytes(path, bytes) {
+    const file = getFile(path);
+    if (!file.exists) {
+      file.create({ intermediates: true });
+    }
+    file.write(bytes, { append: true });
+  },
+
+  /** A missing file has size 0. */
+  getSize: async (path) => (getFile(path).exists ? getFile(path).size : 0),
+
+  move: (sourcePath, targetPath) => getFile(sourcePath).move(getFile(targetPath), { overwrite: true }),
+
   async readBytes(path, offset, length) {
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {

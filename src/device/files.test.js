@@ -45,6 +45,21 @@ test('a read past the end returns the remaining bytes', async () => {
   expect([...(await files.readBytes('user/scan.pdf', 3, 10))]).toEqual([4, 5]);
 });
 
+test('appending creates the file, then extends it', async () => {
+  await files.appendBytes('user/scans/scan.download', new Uint8Array([1, 2]));
+  await files.appendBytes('user/scans/scan.download', new Uint8Array([3]));
+
+  expect([...(await files.readBytes('user/scans/scan.download', 0, 10))]).toEqual([1, 2, 3]);
+});
+
+test('a moved file has its size at the new path and size 0 at the old one', async () => {
+  await files.writeText('user/scan.download', '12345');
+
+  await files.move('user/scan.download', 'user/scan.pdf');
+
+  expect([await files.getSize('user/scan.download'), await files.getSize('user/scan.pdf')]).toEqual([0, 5]);
+});
+
 test('a missing directory is empty', async () => {
   expect(await files.list('user/absent')).toEqual([]);
 });

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { LARGE_TRANSFER_BYTES } from '../lib/documentFiles';
-import { estimateMissingBytes, isScanStored, selectPackDocuments } from '../lib/scans';
+import { estimateFileBytes, estimateMissingBytes, isScanStored, selectPackDocuments } from '../lib/scans';
 import { useDevice, useUserScope } from './useAppContext';
 import { useIsOnline } from './useConnection';
 import { useDocuments } from './useDocuments';
 
-export function useScanStore() {
+function useScanStore() {
   return useUserScope().documentStorage.scans;
 }
 
@@ -39,11 +39,12 @@ export function useScanFile(document, index) {
   const isOnline = useIsOnline();
   const fileKey = document.fileKeys[index];
   const isStored = useStore(scans.store, ({ storedKeys }) => storedKeys.includes(fileKey));
-  const receivedBytes = useStore(scans.store, (state) => state.receivedBytes[fileKey]);
+  const isDownloading = useStore(scans.store, ({ downloadingKeys }) => downloadingKeys.includes(fileKey));
+  const receivedBytes = useStore(scans.store, (state) => state.receivedBytes[fileKey] ?? 0);
   const error = useStore(scans.store, ({ errors }) => errors[fileKey]);
-  const sizeBytes = document.sizeBytes / document.fileKeys.length;
-  const isDownloading = receivedBytes !== undefined;
-  const isAutomatic = !isStored && !isDownloading && !error && isOnline && sizeBytes <= LARGE_TRANSFER_BYTES;
+  const sizeBytes = estimateFileBytes(document);
+  const isLarge = sizeBytes > LARGE_TRANSFER_BYTES;
+  const isAutomatic = !isStored && !isDownloading && !error && isOnline && !isLarge;
 
   useEffect(() => {
     if (isAutomatic) {
@@ -53,11 +54,13 @@ export function useScanFile(document, index) {
 
   return {
     path: isStored ? scans.getPath(fileKey) : null,
-    sizeBytes,
+    missingBytes: Math.max(0, sizeBytes - receivedBytes),
+    fraction: Math.min(1, receivedBytes / sizeBytes),
     error,
+    isLarge,
     isDownloading: isDownloading || isAutomatic,
-    fraction: (receivedBytes ?? 0) / sizeBytes,
     download: () => scans.downloadFile(document, index),
+    stop: () => scans.stopDownload(fileKey),
   };
 }
 
@@ -67,18 +70,16 @@ export function useScanPack() {
   const { storedKeys, receivedBytes, isPackDownloading, packError } = useStore(scans.store);
   const { data } = useDocuments();
   const documents = selectPackDocuments(data ?? []);
-  const missingBytes = estimateMissingBytes(documents, storedKeys);
-  const totalBytes = estimateMissingBytes(documents, []);
-  const activeBytes = Object.values(receivedBytes).reduce((total, count) => total + count, 0);
+  const missingBytes = estimateMissingBytes(documents, { storedKeys, receivedBytes });
 
   return {
     documents: data && documents,
     storedDocuments: documents.filter((document) => isScanStored(document, storedKeys)),
     missingBytes,
-    fraction: (totalBytes - missingBytes + activeBytes) / totalBytes,
+    fraction: 1 - missingBytes / estimateMissingBytes(documents),
     isDownloading: isPackDownloading,
     error: packError,
     download: () => scans.downloadPack(documents),
-    stop: scans.stopPack,
+    stop: scans.stopAllDownloads,
   };
 }

@@ -22,9 +22,17 @@ export function isScanStored(document, storedKeys) {
 }
 
 /** The API gives only a document's total size, so its files count as equally large. */
-export function estimateMissingBytes(documents, storedKeys) {
-  return documents.reduce((total, { fileKeys, sizeBytes }) => {
-    const missingCount = fileKeys.filter((fileKey) => !storedKeys.includes(fileKey)).length;
-    return total + (missingCount && Math.round((sizeBytes * missingCount) / fileKeys.length));
-  }, 0);
+export function estimateFileBytes({ sizeBytes, fileKeys }) {
+  return Math.round(sizeBytes / fileKeys.length);
+}
+
+/** receivedBytes maps the key of an incomplete file to its size on the phone. */
+export function estimateMissingBytes(documents, { storedKeys = [], receivedBytes = {} } = {}) {
+  return documents
+    .flatMap((document) =>
+      document.fileKeys
+        .filter((fileKey) => !storedKeys.includes(fileKey))
+        .map((fileKey) => Math.max(0, estimateFileBytes(document) - (receivedBytes[fileKey] ?? 0))),
+    )
+    .reduce((total, byteCount) => total + byteCount, 0);
 }

@@ -19,5 +19,11 @@ test('the pack holds the current passport, then archived passports, then other v
 test('the size to download leaves out the files on the phone', () => {
   const documents = [{ fileKeys: ['first', 'second'], sizeBytes: 600 }];
 
-  expect(estimateMissingBytes(documents, ['first'])).toBe(300);
+  expect(estimateMissingBytes(documents, { storedKeys: ['first'] })).toBe(300);
+});
+
+test('the size to download leaves out the bytes of an incomplete file', () => {
+  const documents = [{ fileKeys: ['first', 'second'], sizeBytes: 600 }];
+
+  expect(estimateMissingBytes(documents, { receivedBytes: { first: 100, ofAnotherDocument: 50 } })).toBe(500);
 });

@@ -9,8 +9,13 @@ import { createUploadDrafts } from './uploadDrafts';
 const ignoreError = () => {};
 
 /** One user's document files and drafts, kept consistent with the outbox and the cached documents. */
-export function createDocumentStorage({ device, api, directories, cache, drafts, outbox }) {
-  const scans = createScanStore({ api, files: device.files, directory: `${directories.downloads}/scans` });
+export function createDocumentStorage({ device, api, connectivity, directories, cache, drafts, outbox }) {
+  const scans = createScanStore({
+    api,
+    files: device.files,
+    connectivity,
+    directory: `${directories.downloads}/scans`,
+  });
   const uploadDrafts = createUploadDrafts({
     device,
     drafts,

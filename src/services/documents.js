@@ -10,10 +10,22 @@ export function fetchDocument(api, documentId, config) {
   return api.get(`/documents/${documentId}`, config);
 }
 
-/** @returns {Promise<Uint8Array>} */
-export async function fetchDocumentFile(api, { documentId, index }, config) {
-  const path = `/documents/${documentId}/files/${index}`;
-  return new Uint8Array(await api.get(path, { ...config, responseType: 'arraybuffer' }));
+/**
+ * The server sends the whole file in place of the range if fileKey is no longer the key at index.
+ * @returns {Promise<{ bytes: Uint8Array, isWholeFile: boolean, isLast: boolean }>}
+ */
+export async function fetchFileRange(api, { documentId, index, fileKey, offset, length }, config) {
+  const { data, headers } = await api.request({
+    ...config,
+    method: 'GET',
+    url: `/documents/${documentId}/files/${index}`,
+    headers: { Range: `bytes=${offset}-${offset + length - 1}`, 'If-Range': `"${fileKey}"` },
+    responseType: 'arraybuffer',
+  });
+  const bytes = new Uint8Array(data);
+  const isWholeFile = !headers['content-range'];
+  const isLast = isWholeFile || offset + bytes.length >= Number(headers['content-range'].split('/')[1]);
+  return { bytes, isWholeFile, isLast };
 }
 
 /**

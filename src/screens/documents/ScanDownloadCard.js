@@ -7,6 +7,7 @@ import { ErrorCallout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
 import { ProgressBar } from '../../components/Progress';
 import { Row } from '../../components/Row';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useScanPack } from '../../hooks/useScans';
@@ -32,6 +33,7 @@ export function ScanDownloadCard() {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const openScreen = useOpenScreen();
+  const isOnline = useIsOnline();
   const pack = useScanPack();
   const [isExpanded, setIsExpanded] = useState(false);
   const { documents, storedDocuments, isDownloading } = pack;
@@ -46,8 +48,8 @@ export function ScanDownloadCard() {
         <Row
           icon={isMissingAny || documents.length === 0 ? 'cloud-download-outline' : 'cloud-done-outline'}
           title={t('documents.pack.title')}
-          subtitle={getSummary(pack, t)}
-          trailing={isDownloading && <TextButton label={t('documents.pack.stop')} onPress={pack.stop} />}
+          subtitle={isDownloading && !isOnline ? t('documents.scan.interrupted') : getSummary(pack, t)}
+          trailing={isDownloading && <TextButton label={t('documents.scan.stop')} onPress={pack.stop} />}
         >
           {isDownloading && <ProgressBar label={t('documents.scan.downloading')} fraction={pack.fraction} />}
         </Row>

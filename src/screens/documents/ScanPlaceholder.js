@@ -5,6 +5,7 @@ import { TextButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { space } from '../../theme';
 
@@ -29,16 +30,24 @@ export function UnreadableScan() {
 export function ScanPlaceholder({ file }) {
   const { t } = useTranslation();
   const { formatBytes, formatError } = useFormatters();
+  const isOnline = useIsOnline();
 
   return file.isDownloading ? (
-    <Notice icon="cloud-download-outline" message={t('documents.scan.downloading')}>
+    <Notice
+      icon="cloud-download-outline"
+      message={t(isOnline ? 'documents.scan.downloading' : 'documents.scan.interrupted')}
+    >
       <View style={styles.progress}>
         <ProgressBar label={t('documents.scan.downloading')} fraction={file.fraction} />
       </View>
+      {file.isLarge && <TextButton label={t('documents.scan.stop')} onPress={file.stop} />}
     </Notice>
   ) : (
     <Notice icon="cloud-outline" message={file.error ? formatError(file.error) : t('documents.scan.notOnPhone')}>
-      <TextButton label={t('documents.scan.download', { size: formatBytes(file.sizeBytes) })} onPress={file.download} />
+      <TextButton
+        label={t('documents.scan.download', { size: formatBytes(file.missingBytes) })}
+        onPress={file.download}
+      />
     </Notice>
   );
 }
