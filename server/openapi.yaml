@@ -336,8 +336,22 @@ paths:
   /api/v1/documents/{id}/files/{index}:
     get:
       operationId: documents_files_retrieve
-      description: One stored file of a document, by its index in fileKeys.
+      description: |-
+        One stored file of a document, by its index in fileKeys.
+
+        With Range the reply is 206 with Content-Range, or the whole file if If-Range is not its current key.
+        Refusal code: range_not_satisfiable.
       parameters:
+      - in: header
+        name: If-Range
+        schema:
+          type: string
+        description: The file key, in double quotes.
+      - in: header
+        name: Range
+        schema:
+          type: string
+        description: bytes=FIRST-LAST, or bytes=FIRST- for the rest.
       - in: path
         name: id
         schema:
@@ -355,6 +369,17 @@ paths:
       - crewToken: []
       responses:
         '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
           content:
             image/jpeg:
               schema:
