@@ -55,16 +55,20 @@ function buildDocumentItem(document, { documents, warnings, today }) {
 export function listAttentionItems({ outboxItems, forms, documents, healthRecords, warnings, today }) {
   // A document's contract warning precedes a health record's: a passport takes longer to renew than a vaccination.
   const getUrgencyIndex = ({ reason, healthRecord }) => REASONS_BY_URGENCY.indexOf(reason) + (healthRecord ? 1 : 0);
+  // The medical document and the medical_exam record are one certificate, which the document's item represents.
+  const hasMedicalWarning = documents.some(({ id, type }) => type === 'medical' && warnings[id]);
   return [
     ...outboxItems
       .filter(({ status }) => status === 'refused')
       .map((outboxItem) => ({ id: outboxItem.id, reason: 'refused', outboxItem })),
     ...forms.map((form) => ({ id: form.id, reason: getFormReason(form, today), date: form.dueDate, form })),
     ...documents.map((document) => buildDocumentItem(document, { documents, warnings, today })),
-    ...healthRecords.map((healthRecord) => {
-      const { id, validUntil } = healthRecord;
-      return { id, reason: warnings[id] && 'contract', date: validUntil, healthRecord, warning: warnings[id] };
-    }),
+    ...healthRecords
+      .filter(({ kind }) => !(hasMedicalWarning && kind === 'medical_exam'))
+      .map((healthRecord) => {
+        const { id, validUntil } = healthRecord;
+        return { id, reason: warnings[id] && 'contract', date: validUntil, healthRecord, warning: warnings[id] };
+      }),
   ]
     .filter(({ reason }) => reason)
     .map((item) => (item.date ? { ...item, dayCount: Math.abs(countDaysBetween(today, item.date)) } : item))

@@ -92,3 +92,13 @@ test('the task count covers the forms that are not submitted', () => {
 
   expect(countOpenForms(forms, today)).toEqual({ totalCount: 2, lateCount: 1 });
 });
+
+test('a medical document and its medical_exam record are one item', () => {
+  const reasons = listReasons({
+    documents: [buildDocument('scan', 'verified', 120, { type: 'medical' })],
+    healthRecords: [{ id: 'exam', kind: 'medical_exam', validUntil: addDays(today, 120) }],
+    warnings: { scan: {}, exam: {} },
+  });
+
+  expect(reasons).toEqual(['scan: contract']);
+});

@@ -1,21 +1,22 @@
 import { selectActiveAssignments } from './assignments';
 import { addMonths, countDaysBetween } from './dates';
 import { isCurrentDocument } from './expiry';
-import { markSupersededRecords, normalizeTitle } from './health';
+import { isLaterCertificate, markSupersededRecords } from './health';
+import { normalizeText } from './text';
 
 const PASSPORT_MARGIN_MONTH_COUNT = 6;
 const TIMELINE_PADDING_MONTH_COUNT = 2;
-const NEVER = '9999-12-31';
+const MAX_DATE = '9999-12-31';
 
 // Crew hold one of each of these at a time. Documents of any other type differ by title.
 const SINGULAR_DOCUMENT_TYPES = ['passport', 'seaman_book', 'coc', 'medical', 'stcw_basic'];
 
 const getEarlierDate = (first, second) => (first < second ? first : second);
 const getLaterDate = (first, second) => (first > second ? first : second);
-const getLastValidDate = (document) => document.extracted.expiryDate ?? NEVER;
+const getLastValidDate = (document) => document.extracted.expiryDate ?? MAX_DATE;
 
 function getDocumentKindKey({ id, type, title }) {
-  return SINGULAR_DOCUMENT_TYPES.includes(type) ? type : `${type}:${normalizeTitle(title) || id}`;
+  return SINGULAR_DOCUMENT_TYPES.includes(type) ? type : `${type}:${normalizeText(title) || id}`;
 }
 
 /** Of the current documents of one kind, and of a document and its renewal, keeps the one that lasts longest. */
@@ -31,9 +32,26 @@ function selectLongestValidDocuments(documents) {
     });
 }
 
-/** Returns what must last the contract, soonest expiry first, as { id, expiryDate, document or healthRecord }. */
-export function listCredentials({ documents, healthRecords }) {
+/**
+ * The medical document and the medical_exam record describe one certificate, so one of them is checked and holds the
+ * other as its counterpart. That is the record, unless it has no validUntil or the document is a later certificate.
+ */
+function mergeMedicalCredentials(credentials) {
+  const scan = credentials.find(({ document }) => document?.type === 'medical');
+  const exam = credentials.find(({ healthRecord }) => healthRecord?.kind === 'medical_exam');
+  if (!scan || !exam) {
+    return credentials;
+  }
+  const isScanChecked = !exam.expiryDate || isLaterCertificate(scan.document, exam.healthRecord);
   return [
+    ...credentials.filter((credential) => credential !== scan && credential !== exam),
+    isScanChecked ? { ...scan, counterpart: exam } : { ...exam, counterpart: scan },
+  ];
+}
+
+/** Returns what must last the contract, soonest expiry first, as { id, expiryDate, document or healthRecord }. */
+function listCredentials({ documents, healthRecords }) {
+  return mergeMedicalCredentials([
     ...selectLongestValidDocuments(documents).map((document) => ({
       id: document.id,
       expiryDate: document.extracted.expiryDate,
@@ -42,7 +60,7 @@ export function listCredentials({ documents, healthRecords }) {
     ...markSupersededRecords(healthRecords)
       .filter(({ isSuperseded, isFit }) => !isSuperseded && isFit !== false)
       .map((healthRecord) => ({ id: healthRecord.id, expiryDate: healthRecord.validUntil, healthRecord })),
-  ].sort((first, second) => (first.expiryDate ?? NEVER).localeCompare(second.expiryDate ?? NEVER));
+  ]).sort((first, second) => (first.expiryDate ?? MAX_DATE).localeCompare(second.expiryDate ?? MAX_DATE));
 }
 
 export function selectContracts(assignments) {
@@ -76,7 +94,7 @@ function getWarningKind(expiryDate, contract, today) {
 }
 
 /** Returns null if the credential lasts the contract. kind is 'expired', 'beforeSignOff' or 'passportMargin'. */
-export function getContractWarning(credential, contract, today) {
+function getContractWarning(credential, contract, today) {
   const { expiryDate } = credential;
   if (!expiryDate || expiryDate >= getRequiredDate(credential, contract, today)) {
     return null;
@@ -89,15 +107,25 @@ export function getContractWarning(credential, contract, today) {
   };
 }
 
+/** Returns each credential with its warning for this contract, which is null if it lasts. */
+export function checkCredentials({ documents, healthRecords, contract, today }) {
+  return listCredentials({ documents, healthRecords }).map((credential) => ({
+    ...credential,
+    warning: getContractWarning(credential, contract, today),
+  }));
+}
+
 /** Returns, by document or health record id, the warning for the first contract that the record does not last. */
 export function buildContractWarnings({ assignments, documents, healthRecords, today }) {
   const contracts = selectContracts(assignments);
+  const findWarning = (credential) =>
+    contracts.map((contract) => getContractWarning(credential, contract, today)).find(Boolean);
   return Object.fromEntries(
     listCredentials({ documents, healthRecords })
-      .map((credential) => [
-        credential.id,
-        contracts.map((contract) => getContractWarning(credential, contract, today)).find(Boolean),
-      ])
+      .filter(findWarning)
+      // Documents and Health each show one side of the medical certificate, so both sides need the warning.
+      .flatMap((credential) => (credential.counterpart ? [credential, credential.counterpart] : [credential]))
+      .map((credential) => [credential.id, findWarning(credential)])
       .filter(([, warning]) => warning),
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildContractWarnings, createTimelineScale } from './contractValidity';
+import { buildContractWarnings, checkCredentials, createTimelineScale } from './contractValidity';
 import { addDays } from './dates';
 import { getExpiry } from './expiry';
 
@@ -105,7 +105,7 @@ test.each([
   ['another visa without a title', 'visa', '', {}, true],
   ['its renewal under another title', 'visa', 'US C1/D', { title: 'US crew', replacesId: 'subject' }, false],
 ])(
-  'only a current document of the same kind covers a lapsing one: %s',
+  'only a current document of the same kind covers an expiring one: %s',
   (_description, type, title, newerFields, hasWarning) => {
     const documents = [
       buildDocument(type, '2027-06-01', { title }),
@@ -119,7 +119,7 @@ test.each([
 test.each([
   ['TYPHOID', undefined],
   ['Cholera', 'beforeSignOff'],
-])('beside a newer %s vaccination, a lapsing typhoid one has the warning kind %s', (title, expectedKind) => {
+])('beside a newer %s vaccination, an expiring typhoid one has the warning kind %s', (title, expectedKind) => {
   const healthRecords = [
     buildVaccination('2027-06-01'),
     buildVaccination('2030-01-01', { id: 'newer', title, date: '2027-01-01' }),
@@ -143,6 +143,32 @@ test.each([
   expect(
     getWarning({ documents: [buildDocument('coc', expiryDate)], assignments: [CONTRACT, onboard] }).assignmentId,
   ).toBe(expectedId);
+});
+
+describe('a medical document beside a medical_exam record of 2026-01-01', () => {
+  function buildMedicalRecords({ validUntil, issueDate, expiryDate }) {
+    return {
+      documents: [buildDocument('medical', expiryDate, { id: 'scan', extracted: { issueDate, expiryDate } })],
+      healthRecords: [{ id: 'exam', kind: 'medical_exam', date: '2026-01-01', validUntil }],
+    };
+  }
+
+  test.each([
+    ['the same certificate', '2027-06-01', '2026-01-02', '2027-06-01', 'exam', ['exam', 'scan']],
+    ['an earlier certificate', '2028-01-01', '2025-06-01', '2027-06-01', 'exam', []],
+    ['an earlier certificate that expires later', '2027-06-01', '2025-12-15', '2027-12-15', 'exam', ['exam']],
+    ['a later certificate', '2027-06-01', '2027-01-05', '2029-01-05', 'scan', []],
+    ['a certificate without an issue date', '2027-06-01', null, '2029-01-05', 'exam', ['exam']],
+    ['the only source of an expiry date', null, '2026-01-01', '2027-06-01', 'scan', ['scan']],
+  ])(
+    'is checked once if it is %s',
+    (_description, validUntil, issueDate, expiryDate, expectedId, expectedWarningIds) => {
+      const sources = { ...buildMedicalRecords({ validUntil, issueDate, expiryDate }), today: TODAY };
+
+      expect(checkCredentials({ ...sources, contract: CONTRACT }).map(({ id }) => id)).toEqual([expectedId]);
+      expect(Object.keys(buildContractWarnings({ ...sources, assignments: [CONTRACT] }))).toEqual(expectedWarningIds);
+    },
+  );
 });
 
 describe('for any dates', () => {

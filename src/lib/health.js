@@ -1,4 +1,5 @@
 import { getExpiry } from './expiry';
+import { normalizeText } from './text';
 
 const RECORD_ICONS = {
   medical_exam: 'medkit-outline',
@@ -14,17 +15,12 @@ export function getHealthRecordName({ kind, title }, t) {
   return title || t([`health.kinds.${kind}`, 'health.kinds.other']);
 }
 
-/** Titles that differ only in case or spacing name the same thing. */
-export function normalizeTitle(title) {
-  return (title ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 function getSeriesKey({ id, kind, title }) {
   if (kind === 'medical_exam') {
     return kind;
   }
   // Two vaccinations without a title may be against different diseases.
-  return `${kind}:${normalizeTitle(title) || (kind === 'vaccination' ? id : '')}`;
+  return `${kind}:${normalizeText(title) || (kind === 'vaccination' ? id : '')}`;
 }
 
 /** Returns the records newest first, each with isSuperseded: a newer record of the same kind and title exists. */
@@ -57,10 +53,16 @@ export function getHealthState({ isFit, validUntil }, today) {
   return isFit === false ? 'unfit' : getExpiry(validUntil, today).state;
 }
 
+/** True if the medical document is a later certificate than the one that the medical_exam record describes. */
+export function isLaterCertificate({ extracted: { issueDate, expiryDate } }, record) {
+  return Boolean(issueDate) && issueDate > record.date && expiryDate !== record.validUntil;
+}
+
 const getIssueDate = (document) => document.extracted.issueDate ?? document.createdAt.slice(0, 10);
 
 /**
  * The status comes from record, the newest medical_exam, or else from document, the newest verified medical document.
+ * With a record, document is set only if it is a later certificate.
  * upload is a newer medical document that the office has not verified. Each may be undefined.
  */
 export function selectMedicalCertificate({ healthRecords, documents }) {
@@ -68,8 +70,10 @@ export function selectMedicalCertificate({ healthRecords, documents }) {
   const medicalDocuments = documents
     .filter(({ type, archivedAt }) => type === 'medical' && !archivedAt)
     .sort((first, second) => getIssueDate(second).localeCompare(getIssueDate(first)));
-  const document = record ? undefined : medicalDocuments.find(({ status }) => status === 'verified');
-  const sourceDate = record?.date ?? (document ? getIssueDate(document) : '');
+  const document = medicalDocuments.find(
+    (candidate) => candidate.status === 'verified' && (!record || isLaterCertificate(candidate, record)),
+  );
+  const sourceDate = document ? getIssueDate(document) : (record?.date ?? '');
   const upload = medicalDocuments.find(
     (candidate) => !['verified', 'rejected'].includes(candidate.status) && getIssueDate(candidate) >= sourceDate,
   );

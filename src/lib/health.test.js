@@ -9,13 +9,24 @@ const buildDocument = (id, status, issueDate) => ({
   extracted: { issueDate },
 });
 
-test('the newest medical exam decides the certificate, whatever documents exist', () => {
+test('the newest medical exam decides the certificate, and its own scan is not listed beside it', () => {
   const { record, document } = selectMedicalCertificate({
     healthRecords: [buildRecord('old', 'medical_exam', '2024-01-01'), buildRecord('new', 'medical_exam', '2026-01-01')],
-    documents: [buildDocument('scan', 'verified', '2026-06-01')],
+    documents: [buildDocument('scan', 'verified', '2026-01-01')],
   });
 
   expect([record.id, document]).toEqual(['new', undefined]);
+});
+
+test('a verified certificate that was issued after the newest exam is listed beside it', () => {
+  const { record, document } = selectMedicalCertificate({
+    healthRecords: [{ ...buildRecord('exam', 'medical_exam', '2024-01-01'), validUntil: '2026-01-01' }],
+    documents: [
+      { ...buildDocument('scan', 'verified'), extracted: { issueDate: '2026-01-01', expiryDate: '2028-01-01' } },
+    ],
+  });
+
+  expect([record.id, document.id]).toEqual(['exam', 'scan']);
 });
 
 test('without an exam, the newest verified medical document decides the certificate', () => {

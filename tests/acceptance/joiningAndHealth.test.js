@@ -149,7 +149,7 @@ test('offline, readiness falls when the date passes the expiry of a document', a
   await waitForReadiness(50);
 });
 
-test('Health warns about a vaccination that lapses before sign-off, but not about one that is renewed', async () => {
+test('Health warns about a vaccination that expires before sign-off, but not about one that is renewed', async () => {
   const user = await createCrewMember(server);
   await user.putAssignment({ plannedSignOff: getDateFromToday(295) });
   for (const [title, dateOffset, validityOffset] of [
@@ -165,6 +165,23 @@ test('Health warns about a vaccination that lapses before sign-off, but not abou
 
   await screen.findByText('Vaccinations');
   expect(screen.getAllByText(`Renew by ${formatDateFromToday(22)}`)).toHaveLength(1);
+});
+
+test('for the next contract, Health also counts a document that expires during the current one', async () => {
+  const user = await createCrewMember(server);
+  await user.putDocument('coc', 10);
+  await user.putAssignment({
+    status: 'onboard',
+    plannedJoin: getDateFromToday(-30),
+    plannedSignOff: getDateFromToday(20),
+  });
+  await user.putAssignment({ plannedSignOff: getDateFromToday(295) });
+  await launchOnScreen(user, 'Health');
+
+  await press('Next assignment', 'tab');
+
+  await screen.findByRole('tab', { name: 'Next assignment', selected: true });
+  expect(await screen.findByText('1 to renew')).toBeOnTheScreen();
 });
 
 test('without a medical exam, Health takes the medical status from the verified document', async () => {

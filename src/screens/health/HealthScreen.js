@@ -17,11 +17,12 @@ import { groupHealthRecords } from '../../lib/health';
 import { HealthRecordRow } from './HealthRecordRow';
 import { MedicalSection } from './MedicalSection';
 import { ReadinessChecklist } from './ReadinessChecklist';
+import { useContractCheck } from './useContractCheck';
 
-function ValidityLink({ assignmentId, warnings }) {
+function ValidityLink({ contract }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const count = Object.values(warnings).filter((warning) => warning.assignmentId === assignmentId).length;
+  const count = useContractCheck(contract).credentials.filter(({ warning }) => warning).length;
   return (
     <RowGroup>
       <Row
@@ -29,7 +30,7 @@ function ValidityLink({ assignmentId, warnings }) {
         title={t('validity.title')}
         alert={count > 0 ? { tone: 'warning', text: t('validity.warningCount', { count }) } : undefined}
         subtitle={count > 0 ? undefined : t('validity.linkHelp')}
-        onPress={() => openScreen('Validity', { assignmentId })}
+        onPress={() => openScreen('Validity', { assignmentId: contract.id })}
       />
     </RowGroup>
   );
@@ -52,7 +53,7 @@ export function HealthScreen() {
           {isAssignmentPending && <PartPlaceholder query={assignmentsQuery} rowCount={3} />}
           <AssignmentSwitcher {...switcherProps} />
           {assignment && <ReadinessChecklist assignment={assignment} />}
-          {Boolean(assignment?.plannedSignOff) && <ValidityLink assignmentId={assignment.id} warnings={warnings} />}
+          {Boolean(assignment?.plannedSignOff) && <ValidityLink contract={assignment} />}
           <MedicalSection healthRecords={healthRecords} warnings={warnings} />
         </>
       }

@@ -9,15 +9,13 @@ import { QueryList } from '../../components/QueryList';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useCalendar';
-import { useCombinedQuery } from '../../hooks/useCombinedQuery';
-import { useDocuments } from '../../hooks/useDocuments';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { useResource } from '../../hooks/useResource';
 import { useSelectedAssignment } from '../../hooks/useSelectedAssignment';
-import { getContractWarning, getRequiredDate, listCredentials, selectContracts } from '../../lib/contractValidity';
+import { getRequiredDate, selectContracts } from '../../lib/contractValidity';
 import { getDocumentName } from '../../lib/documents';
 import { getHealthRecordName } from '../../lib/health';
+import { useContractCheck } from './useContractCheck';
 import { useValidityText } from './useValidityText';
 import { ValidityAxis, ValidityBar } from './ValidityTimeline';
 
@@ -70,19 +68,10 @@ function ContractSummary({ contract, warningCount }) {
 
 export function ValidityScreen() {
   const { t } = useTranslation();
-  const today = useToday();
   const openScreen = useOpenScreen();
-  const { query: assignments, assignment: contract, switcherProps } = useSelectedAssignment(selectContracts);
-  const query = useCombinedQuery({
-    assignments,
-    documents: useDocuments(),
-    healthRecords: useResource('healthRecords'),
-  });
-  const credentials = (query.data && contract ? listCredentials(query.data) : []).map((credential) => ({
-    ...credential,
-    warning: getContractWarning(credential, contract, today),
-  }));
-  const lapsingCredentials = credentials.filter(({ warning }) => warning);
+  const { assignment: contract, switcherProps } = useSelectedAssignment(selectContracts);
+  const { query, credentials } = useContractCheck(contract);
+  const failingCredentials = credentials.filter(({ warning }) => warning);
 
   return (
     <QueryList
@@ -91,14 +80,14 @@ export function ValidityScreen() {
         credentials.length > 0 && (
           <>
             <AssignmentSwitcher {...switcherProps} />
-            <ContractSummary contract={contract} warningCount={lapsingCredentials.length} />
+            <ContractSummary contract={contract} warningCount={failingCredentials.length} />
             <ValidityAxis contract={contract} />
           </>
         )
       }
       isGrouped
       sections={[
-        { label: t('validity.needsRenewal'), items: lapsingCredentials },
+        { label: t('validity.needsRenewal'), items: failingCredentials },
         { label: t('validity.lasts'), items: credentials.filter(({ warning }) => !warning) },
       ]}
       renderItem={(credential) => <CredentialRow credential={credential} contract={contract} />}

@@ -38,12 +38,14 @@ export function ValidityAxis({ contract }) {
   const getPosition = createTimelineScale(contract, useToday());
   const signOffPosition = getPosition(contract.plannedSignOff);
   const signOffStyle =
-    signOffPosition < 0.5 ? { left: formatPercent(signOffPosition) } : { right: formatPercent(1 - signOffPosition) };
+    signOffPosition < 0.5
+      ? { marginLeft: formatPercent(signOffPosition) }
+      : { marginRight: formatPercent(1 - signOffPosition), textAlign: 'right' };
 
   return (
     <Card style={styles.axis}>
       <View aria-hidden>
-        <Text variant="captionStrong" color="secondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" color="secondary">
           {t('validity.today')}
         </Text>
         <View style={styles.track}>
@@ -51,11 +53,9 @@ export function ValidityAxis({ contract }) {
           <View style={styles.todayTick} />
           <Span start={getPosition(contract.plannedJoin)} end={signOffPosition} style={styles.band} />
         </View>
-        <View style={styles.labelLine}>
-          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3} style={[styles.span, signOffStyle]}>
-            {formatDate(contract.plannedSignOff)}
-          </Text>
-        </View>
+        <Text variant="captionStrong" color="accent" style={[styles.signOffLabel, signOffStyle]}>
+          {formatDate(contract.plannedSignOff)}
+        </Text>
       </View>
       <View aria-hidden style={styles.legend}>
         {Object.entries({ contract: styles.band, valid: styles.valid, gap: styles.gap }).map(([name, style]) => (
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   valid: { height: 8, borderRadius: 2, backgroundColor: colors.success },
   gap: { height: 8, borderRadius: 2, borderWidth: 1.5, borderColor: colors.danger, backgroundColor: colors.dangerTint },
-  labelLine: { height: 22, marginTop: 2 },
+  signOffLabel: { marginVertical: space.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 18, maxHeight: 14 },
