@@ -1,4 +1,4 @@
-// Writes src/data/licences.json from package-lock.json. With --check, fails if that file is out of date instead.
+// Writes src/data/licences.json from the installed production packages. With --check, fails if it is out of date.
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -6,34 +6,58 @@ const { packages } = require('../package-lock.json');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/data/licences.json');
+const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
 /** The lock file omits a licence that a package declares in the deprecated licenses array. */
-function readLicence(packagePath, entry) {
-  const manifestPath = path.join(ROOT_DIRECTORY, packagePath, 'package.json');
+function readLicenceName(directory, entry) {
+  const manifestPath = path.join(directory, 'package.json');
   const licence = entry.license ?? JSON.parse(fs.readFileSync(manifestPath, 'utf8')).licenses?.[0]?.type;
   if (typeof licence !== 'string') {
-    throw new Error(`The package at path=${packagePath} declares no licence.`);
+    throw new Error(`The package in directory=${directory} declares no licence.`);
   }
   return licence.replace(/^\((.*)\)$/, '$1');
 }
 
-function buildLicenceList() {
-  const namesByLicence = {};
-  for (const [packagePath, entry] of Object.entries(packages)) {
-    // An entry with os is a build tool's binary for one kind of computer.
-    if (packagePath && !entry.dev && !entry.devOptional && !entry.os) {
-      (namesByLicence[readLicence(packagePath, entry)] ??= new Set()).add(packagePath.split('node_modules/').at(-1));
-    }
-  }
-  const licences = Object.keys(namesByLicence).sort();
-  const lines = licences.map(
-    (licence) => `${JSON.stringify(licence)}:${JSON.stringify([...namesByLicence[licence]].sort())}`,
-  );
-  return `{\n${lines.join(',\n')}\n}\n`;
+/** Returns the paragraphs of the licence files in directory, without their line breaks. */
+function readLicenceParagraphs(directory) {
+  return fs
+    .readdirSync(directory)
+    .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
+    .sort()
+    .flatMap((fileName) => fs.readFileSync(path.join(directory, fileName), 'utf8').split(/\n\s*\n/))
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
 }
 
+/**
+ * Returns { paragraphs, licences: { [licence]: { [package name]: indexes into paragraphs } } }.
+ * Most licence texts differ only in their copyright line, so each distinct paragraph is stored once.
+ */
+function buildLicenceData() {
+  const indexByParagraph = new Map();
+  const licences = {};
+  // An entry with os is a build tool's binary for one platform.
+  const entries = Object.entries(packages).filter(
+    ([key, { dev, devOptional, os }]) => key && !dev && !devOptional && !os,
+  );
+  for (const [packagePath, entry] of entries) {
+    const directory = path.join(ROOT_DIRECTORY, packagePath);
+    const name = packagePath.split('node_modules/').at(-1);
+    const indexesByName = (licences[readLicenceName(directory, entry)] ??= {});
+    // Of several installed versions of a package, the first that has a licence file is used.
+    if (!indexesByName[name]?.length) {
+      indexesByName[name] = readLicenceParagraphs(directory).map((paragraph) => {
+        indexByParagraph.set(paragraph, indexByParagraph.get(paragraph) ?? indexByParagraph.size);
+        return indexByParagraph.get(paragraph);
+      });
+    }
+  }
+  return { paragraphs: [...indexByParagraph.keys()], licences };
+}
+
+const output = `${JSON.stringify(buildLicenceData())}\n`;
 if (!process.argv.includes('--check')) {
-  fs.writeFileSync(OUTPUT_PATH, buildLicenceList());
-} else if (fs.readFileSync(OUTPUT_PATH, 'utf8') !== buildLicenceList()) {
+  fs.writeFileSync(OUTPUT_PATH, output);
+} else if (fs.readFileSync(OUTPUT_PATH, 'utf8') !== output) {
   throw new Error('src/data/licences.json is out of date: run node scripts/generateLicences.js.');
 }

@@ -63,6 +63,14 @@ test('the licences credit GeoNames', async () => {
   expect(await screen.findByText(/geonames.org.*CC BY 4.0/)).toBeOnTheScreen();
 });
 
+test('a font’s credit opens its licence text', async () => {
+  await launchAt('Licences');
+
+  await press(/Hanken Grotesk/);
+
+  expect(await screen.findByText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
+});
+
 test('declining to sign out keeps the unsent items', async () => {
   const app = await openSignOutWithUnsentItems();
 

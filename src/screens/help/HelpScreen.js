@@ -3,21 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { Callout } from '../../components/Callout';
 import { Card, RowGroup } from '../../components/Card';
-import { ContactRow } from '../../components/ContactRow';
+import { ContactDetailRow, ContactRow } from '../../components/ContactRow';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useResource } from '../../hooks/useResource';
 import { space } from '../../theme';
 
 function ContactGroup({ title, name, phone, email, hours, address }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  // ContactRow drops its icon when space is short, and these rows align with it.
-  const getIcon = (icon) => (isNarrow ? undefined : icon);
   if (!(name || phone || email || hours || address)) {
     return null;
   }
@@ -27,11 +22,11 @@ function ContactGroup({ title, name, phone, email, hours, address }) {
         {phone ? (
           <ContactRow phone={phone} title={name} />
         ) : (
-          Boolean(name) && <Row icon={getIcon('person-outline')} title={name} />
+          Boolean(name) && <ContactDetailRow icon="person-outline" title={name} />
         )}
         {Boolean(email) && <ContactRow email={email} />}
-        {Boolean(hours) && <Row icon={getIcon('time-outline')} title={t('help.hours')} subtitle={hours} />}
-        {Boolean(address) && <Row icon={getIcon('location-outline')} title={t('help.address')} subtitle={address} />}
+        {Boolean(hours) && <ContactDetailRow icon="time-outline" title={t('help.hours')} subtitle={hours} />}
+        {Boolean(address) && <ContactDetailRow icon="location-outline" title={t('help.address')} subtitle={address} />}
       </RowGroup>
     </Section>
   );

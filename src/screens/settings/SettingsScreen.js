@@ -14,6 +14,7 @@ import { useDamagedItemNames, useOutboxItems } from '../../hooks/useOutbox';
 import { useSettings } from '../../hooks/useSettings';
 import { useUser } from '../../hooks/useUser';
 import { LANGUAGES } from '../../i18n';
+import { HelpRow } from '../help/HelpRow';
 import { NotificationSettings } from './NotificationSettings';
 import { SignOutButton } from './SignOutButton';
 
@@ -80,12 +81,7 @@ export function SettingsScreen({ navigation }) {
             subtitle={unsentCount > 0 ? t('settings.unsentCount', { count: unsentCount }) : t('outbox.empty')}
             onPress={() => navigation.navigate('Outbox')}
           />
-          <Row
-            icon="help-buoy-outline"
-            title={t('help.title')}
-            subtitle={t('help.summary')}
-            onPress={() => navigation.navigate('Help')}
-          />
+          <HelpRow />
           <Row
             icon="ribbon-outline"
             title={t('licences.title')}
