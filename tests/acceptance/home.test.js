@@ -59,6 +59,16 @@ test('on board, days served and days to sign-off are shown above the next assign
   expect(nextCard).toHaveTextContent(/MV Coral Meridian/);
 });
 
+test('after sign-off with no next assignment, Home points to the vacancies', async () => {
+  const user = await createCrewMember(server);
+  await user.putDocument('passport', 900);
+  await user.putAssignment({ status: 'completed', plannedJoin: getDateFromToday(-200) });
+
+  await launchSignedInApp(server, user);
+
+  expect(await findButton(/No assignment planned/)).toBeOnTheScreen();
+});
+
 test('a passport with 120 days left fails a 9-month contract, and its warning opens the timeline', async () => {
   const user = await createCrewMember(server);
   await user.putDocument('passport', 120);

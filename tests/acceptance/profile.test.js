@@ -132,6 +132,15 @@ test('a user on leave tells the office their date of availability', async () => 
   expect((await fetchProfile(app)).availableFrom).toBe(getDateFromToday(30));
 });
 
+test('a refused date of availability can be dismissed', async () => {
+  const { app } = await openProfile();
+  await app.getScope().outbox.enqueue('setAvailability', { availableFrom: '2040-02-30' });
+
+  await press('Dismiss');
+
+  expect(await screen.findByText('Tell the office when you can sail again.')).toBeOnTheScreen();
+});
+
 test('a user on board is not asked for a date of availability', async () => {
   await openProfile({ contracts: [[-20, null]] });
 

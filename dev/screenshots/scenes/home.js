@@ -1,3 +1,5 @@
+const { buildAssignment, buildCompletedAssignment, createCrewScene } = require('../crewScene');
+
 const email = 'rizky@example.com';
 
 const scenes = [
@@ -6,6 +8,24 @@ const scenes = [
   { name: 'new-user', email: 'budi@example.com' },
   { name: 'applicant', email: 'applicant@example.com' },
   { name: 'pending', email: 'pending@example.com' },
+  createCrewScene({ name: 'travel-home', screenName: 'Home', records: { assignments: [buildCompletedAssignment()] } }),
+  createCrewScene({
+    name: 'long-names',
+    screenName: 'Home',
+    records: { assignments: [buildAssignment()] },
+    height: 1300,
+  }),
+  {
+    name: 'refused-write',
+    email,
+    async run({ page, failRoute, waitForText }) {
+      await failRoute('/profile', 400, 'invalid_input');
+      await page.evaluate(() =>
+        window.seabag.getScope().outbox.enqueue('editProfile', { edits: { phone: '0812 3456' } }),
+      );
+      await waitForText('home.reasons.refused');
+    },
+  },
   { name: 'offline', email, run: ({ goOffline }) => goOffline() },
   {
     name: 'loading',

@@ -1,3 +1,5 @@
+const { createCrewScene, getDateFromToday, LONG_VESSEL_NAME } = require('../crewScene');
+
 const email = 'rizky@example.com';
 const openRoute =
   (name) =>
@@ -14,6 +16,22 @@ const scenes = [
   { name: 'overview', email, height: 1080, run: openRoute('Profile') },
   { name: 'rejected-on-board', email: 'maria@example.com', height: 1080, run: openRoute('Profile') },
   { name: 'empty', email: 'budi@example.com', height: 1080, run: openRoute('Profile') },
+  createCrewScene({
+    name: 'long-names',
+    screenName: 'Profile',
+    height: 1080,
+    records: {
+      'sea-service': [
+        {
+          vesselName: LONG_VESSEL_NAME,
+          vesselType: 'Gas carrier',
+          rank: 'Chief Electro-Technical Officer',
+          signOn: getDateFromToday(-400),
+          signOff: getDateFromToday(-90),
+        },
+      ],
+    },
+  }),
   {
     name: 'waiting',
     email,

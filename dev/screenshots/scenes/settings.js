@@ -22,6 +22,7 @@ const scenes = [
     },
   },
   { name: 'licences', email, run: ({ openScreen }) => openScreen('Licences') },
+  { name: 'licence-text', email, run: ({ openScreen }) => openScreen('LicenceText', { packageName: 'react-native' }) },
   { name: 'help', email, height: 1100, run: openHelp },
   { name: 'help-error', email, beforeSignIn: ({ failRoute }) => failRoute('/company'), run: openHelp },
 ];

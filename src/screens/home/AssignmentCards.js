@@ -15,7 +15,7 @@ import { countDaysBetween } from '../../lib/dates';
 import { evaluateReadiness } from '../../lib/readiness';
 import { space } from '../../theme';
 
-const describePost = ({ rank, vesselType }) => [rank, vesselType].filter(Boolean).join(' · ');
+const formatRankAndVesselType = ({ rank, vesselType }) => [rank, vesselType].filter(Boolean).join(' · ');
 
 function getJoinLabel(dayCount, t) {
   if (dayCount < 0) {
@@ -42,7 +42,7 @@ function OnboardCard({ assignment, titleVariant, onPress }) {
       overline={t('assignments.statuses.onboard')}
       title={assignment.vesselName}
       titleVariant={titleVariant}
-      subtitle={describePost(assignment)}
+      subtitle={formatRankAndVesselType(assignment)}
       facts={[{ label: t('home.served'), value: formatDays(servedDayCount) }, ...plannedFacts]}
       onPress={onPress}
     >
@@ -76,7 +76,7 @@ function NextAssignmentCard({ assignment, titleVariant, isSecondary, onPress }) 
       <HeroCard
         {...{ overline, titleVariant, facts, onPress }}
         title={vesselName}
-        subtitle={describePost(assignment)}
+        subtitle={formatRankAndVesselType(assignment)}
         aside={hasChecklist && <ProgressRing label={t('assignments.readiness')} percent={percent} />}
       />
     );
@@ -90,7 +90,7 @@ function NextAssignmentCard({ assignment, titleVariant, isSecondary, onPress }) 
           </Text>
           <Text variant="subtitle">{vesselName}</Text>
           <Text variant="small" color="secondary">
-            {describePost(assignment)}
+            {formatRankAndVesselType(assignment)}
           </Text>
         </View>
         {hasChecklist && <ProgressRing label={t('assignments.readiness')} percent={percent} isOnHero={false} />}

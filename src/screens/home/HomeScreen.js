@@ -13,6 +13,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useResource } from '../../hooks/useResource';
 import { useFlag } from '../../hooks/useUser';
+import { selectActiveAssignments } from '../../lib/assignments';
 import { listAttentionItems } from '../../lib/attention';
 import { getGreetingName } from '../../lib/greeting';
 import { ShipTimeClearOffer } from '../voyage/ShipTimeClearOffer';
@@ -47,6 +48,7 @@ export function HomeScreen() {
     today,
   });
   const hasNoDocuments = documents.data?.length === 0;
+  const isUnassigned = assignments.data ? selectActiveAssignments(assignments.data).length === 0 : !canViewAssignments;
   const name = getGreetingName(profile.data?.fullName ?? '');
   const heading = {
     overline: formatDate(today, 'dddd D MMMM'),
@@ -59,9 +61,9 @@ export function HomeScreen() {
       heading={heading}
       onRefresh={() => Promise.all([attentionQuery, notices, profile].map((query) => query.refetch()))}
     >
-      {!canViewAssignments && <StatusCard documents={documents.data} />}
       {canViewAssignments && !assignments.data && !assignments.error && <Skeleton rowCount={2} />}
       {assignments.data && <AssignmentCards assignments={assignments.data} />}
+      {isUnassigned && <StatusCard documents={documents.data} />}
       <ShipTimeClearOffer />
       <MetricGrid forms={forms.data} documents={documents.data} notices={notices.data} />
       {(attentionItems.length > 0 || !hasNoDocuments || !attentionQuery.data) && (

@@ -10,7 +10,7 @@ import { useFlag } from '../../hooks/useUser';
 import { countExpiringDocuments, countOpenForms } from '../../lib/attention';
 import { space } from '../../theme';
 
-const MIN_TILE_WIDTH = 88;
+const MIN_TILE_WIDTH = 84;
 
 /** counts is { totalCount, lateCount? }, or undefined until its resource has loaded. */
 function MetricTile({ name, flag, screen, icon, counts }) {

@@ -11,6 +11,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useUser } from '../../hooks/useUser';
 import { getTabNames } from '../../lib/routes';
 import { createStylesHook, radius, space } from '../../theme';
+import { HelpRow } from '../help/HelpRow';
 
 const SHORTCUTS = [
   { screen: 'Joining', flag: 'joining', icon: 'airplane-outline' },
@@ -20,58 +21,55 @@ const SHORTCUTS = [
   { screen: 'Vacancies', flag: 'vacancies', icon: 'briefcase-outline' },
 ];
 
-/** The permitted areas that are not tabs, and Help. */
+function ShortcutTile({ icon, title, label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.shortcut}>
+      <View style={styles.tile}>
+        <Icon name={icon} size={22} />
+      </View>
+      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The permitted areas that are not tabs, and Help. On a narrow screen, where five labels do not fit, they are rows. */
 export function Shortcuts() {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
   const { featureFlags } = useUser();
   const tabNames = getTabNames(featureFlags);
-  const shortcuts = SHORTCUTS.filter(({ screen, flag }) => featureFlags.includes(flag) && !tabNames.includes(screen));
-  const columnCount = Math.min(shortcuts.length, useIsNarrow() ? 3 : SHORTCUTS.length);
+  const Shortcut = isNarrow ? Row : ShortcutTile;
+  const shortcuts = SHORTCUTS.filter(
+    ({ screen, flag }) => featureFlags.includes(flag) && !tabNames.includes(screen),
+  ).map(({ screen, flag, icon }) => (
+    <Shortcut
+      key={screen}
+      icon={icon}
+      title={t(`home.shortcuts.${flag}`)}
+      label={t(`home.shortcuts.${flag}`)}
+      onPress={() => openScreen(screen)}
+    />
+  ));
 
   return (
     <>
-      {shortcuts.length > 0 && (
-        <View style={styles.grid}>
-          {shortcuts.map(({ screen, flag, icon }) => (
-            <Touchable
-              key={screen}
-              label={t(`home.shortcuts.${flag}`)}
-              onPress={() => openScreen(screen)}
-              style={[styles.shortcut, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
-            >
-              <View style={styles.tile}>
-                <Icon name={icon} size={22} />
-              </View>
-              <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-                {t(`home.shortcuts.${flag}`)}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
-      )}
+      {!isNarrow && shortcuts.length > 0 && <View style={styles.grid}>{shortcuts}</View>}
       <RowGroup>
-        <Row
-          icon="help-buoy-outline"
-          title={t('home.help')}
-          subtitle={t('home.helpDetail')}
-          onPress={() => openScreen('Help')}
-        />
+        {isNarrow && shortcuts}
+        <HelpRow />
       </RowGroup>
     </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: space.md,
-    marginVertical: space.xs,
-    marginHorizontal: -space.xs,
-  },
-  shortcut: { alignItems: 'center', gap: space.xs },
+  grid: { flexDirection: 'row', marginVertical: space.xs, marginHorizontal: -space.xs },
+  shortcut: { flex: 1, alignItems: 'center', gap: space.xs },
   tile: {
     alignSelf: 'stretch',
     height: 52,

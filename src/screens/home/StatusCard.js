@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useUser } from '../../hooks/useUser';
 
-/** Replaces the assignment cards for a user without the joining flag. documents is undefined until loaded. */
+/** The hero card of a user with no on-board or next assignment. documents is undefined until loaded. */
 export function StatusCard({ documents }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();

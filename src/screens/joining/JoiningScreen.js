@@ -21,17 +21,20 @@ const STATUS_TONES = { proposed: 'warning', confirmed: 'success', joining: 'info
 function AssignmentHeading({ assignment: { vesselName, port, plannedJoin, status } }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isHomebound = status === 'completed';
+  // port and plannedJoin describe the outward journey, so they would mislead above the journey home.
+  const overline = isHomebound ? t('assignments.phases.homebound') : `${port} · ${formatDate(plannedJoin)}`;
   return (
     <View style={styles.heading}>
       <View style={styles.headingText}>
         <Text variant="overline" color="muted">
-          {`${port} · ${formatDate(plannedJoin)}`}
+          {overline}
         </Text>
         <Text variant="title" role="heading">
           {vesselName}
         </Text>
       </View>
-      <Chip tone={STATUS_TONES[status]} label={t(`assignments.statuses.${status}`)} />
+      {!isHomebound && <Chip tone={STATUS_TONES[status]} label={t(`assignments.statuses.${status}`)} />}
     </View>
   );
 }

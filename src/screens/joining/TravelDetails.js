@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card';
-import { ContactRow } from '../../components/ContactRow';
-import { Row } from '../../components/Row';
+import { ContactDetailRow, ContactRow } from '../../components/ContactRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,7 +12,7 @@ function PortAgentSection({ portAgent: { name, address, contactName, phone, emai
   return (
     <Section label={t('joining.portAgent')}>
       <RowGroup>
-        <Row
+        <ContactDetailRow
           icon="business-outline"
           title={name}
           subtitle={[!phone && contactName, address].filter(Boolean).join('\n')}
@@ -38,13 +37,13 @@ function HotelSection({ hotel: { name, address, phone, bookingReference, checkIn
   return (
     <Section label={t('joining.hotel')}>
       <RowGroup>
-        <Row icon="bed-outline" title={name} subtitle={[address, stayText].filter(Boolean).join('\n')}>
+        <ContactDetailRow icon="bed-outline" title={name} subtitle={[address, stayText].filter(Boolean).join('\n')}>
           {Boolean(bookingReference) && (
             <Text variant="monoSmall" selectable>
               {t('joining.reference', { reference: bookingReference })}
             </Text>
           )}
-        </Row>
+        </ContactDetailRow>
         {Boolean(phone) && <ContactRow phone={phone} />}
       </RowGroup>
     </Section>

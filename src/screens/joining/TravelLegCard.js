@@ -5,6 +5,7 @@ import { Card, Divider } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { calculateLegDurationMinutes } from '../../lib/travel';
 import { space } from '../../theme';
 
@@ -16,14 +17,14 @@ function LegEnd({ code, name, time, dateText, textAlign }) {
       <Text variant={code ? 'title' : 'heading'} style={{ textAlign }}>
         {code || name}
       </Text>
+      {Boolean(time) && (
+        <Text variant="mono" style={{ textAlign }}>
+          {time}
+        </Text>
+      )}
       {Boolean(code) && (
         <Text variant="small" color="secondary" style={{ textAlign }}>
           {name}
-        </Text>
-      )}
-      {Boolean(time) && (
-        <Text variant="mono" style={[styles.time, { textAlign }]}>
-          {time}
         </Text>
       )}
       {Boolean(dateText) && (
@@ -38,7 +39,11 @@ function LegEnd({ code, name, time, dateText, textAlign }) {
 export function TravelLegCard({ leg }) {
   const { t } = useTranslation();
   const { formatDate, formatShortDate } = useFormatters();
+  const isNarrow = useIsNarrow();
   const durationMinutes = calculateLegDurationMinutes(leg);
+  const durationText =
+    durationMinutes > 0 &&
+    t('joining.duration', { hours: Math.floor(durationMinutes / 60), minutes: durationMinutes % 60 });
   const arrivesOnAnotherDate = Boolean(leg.arrivalDate) && leg.arrivalDate !== leg.departureDate;
   const modeName = t([`joining.modes.${leg.mode}`, 'joining.modes.other']);
 
@@ -58,9 +63,9 @@ export function TravelLegCard({ leg }) {
         <LegEnd code={leg.fromCode} name={leg.fromName} time={leg.departureTime} textAlign="left" />
         <View style={styles.middle}>
           <Icon name={MODE_ICONS[leg.mode] ?? 'arrow-forward'} size={22} color="accent" />
-          {durationMinutes > 0 && (
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-              {t('joining.duration', { hours: Math.floor(durationMinutes / 60), minutes: durationMinutes % 60 })}
+          {!isNarrow && durationText && (
+            <Text variant="caption" color="muted">
+              {durationText}
             </Text>
           )}
         </View>
@@ -80,7 +85,7 @@ export function TravelLegCard({ leg }) {
           </Text>
         )}
         <Text variant="small" color="muted">
-          {t('joining.localTimes')}
+          {[isNarrow && durationText, t('joining.localTimes')].filter(Boolean).join(' · ')}
         </Text>
       </View>
     </Card>
@@ -97,8 +102,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   route: { flexDirection: 'row', gap: space.sm },
-  end: { flex: 1 },
+  end: { flex: 1, gap: 2 },
   middle: { alignItems: 'center', gap: space.xs, paddingTop: space.xs },
-  time: { marginTop: 2 },
   carrier: { flexShrink: 1 },
 });

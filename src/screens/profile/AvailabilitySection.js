@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorCallout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
+import { DismissWriteButton } from '../../components/DismissWriteButton';
 import { Section } from '../../components/Section';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useAction } from '../../hooks/useAction';
@@ -47,7 +48,7 @@ export function AvailabilitySection({ profile }) {
           hint={item ? undefined : hint}
         />
       </Card>
-      <WriteStatus item={item} />
+      <WriteStatus item={item}>{item?.status === 'refused' && <DismissWriteButton item={item} />}</WriteStatus>
       <ErrorCallout error={saving.error} />
     </Section>
   );

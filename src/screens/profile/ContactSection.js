@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
-import { Row } from '../../components/Row';
+import { ContactDetailRow } from '../../components/ContactRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
@@ -26,7 +26,7 @@ function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label, deta
   const status = getChangeStatus(profile, fieldNames);
   const proposedText = joinParts(fieldNames.map((name) => profile.proposedValues[name])) || t('profile.removal');
   return (
-    <Row
+    <ContactDetailRow
       icon={icon}
       title={title || emptyTitle}
       titleVariant={title ? 'bodyStrong' : 'body'}
@@ -40,7 +40,7 @@ function ReviewedRow({ profile, fieldNames, icon, title, emptyTitle, label, deta
           {` · ${proposedText}`}
         </Text>
       )}
-    </Row>
+    </ContactDetailRow>
   );
 }
 
@@ -93,7 +93,7 @@ export function ContactSection({ profile, onEdit }) {
           emptyTitle={t('profile.noPhone')}
           label={t('profile.fields.phone')}
         />
-        <Row icon="mail-outline" title={profile.email} subtitle={t('profile.email')} />
+        <ContactDetailRow icon="mail-outline" title={profile.email} subtitle={t('profile.email')} />
         <ReviewedRow
           profile={profile}
           fieldNames={['address']}

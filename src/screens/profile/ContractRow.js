@@ -18,7 +18,7 @@ export function ContractRow({ contract, isDetailed = false }) {
       icon={isNarrow ? undefined : 'boat-outline'}
       title={vesselName}
       subtitle={isDetailed ? `${rank} · ${vesselType}\n${period}` : [rank, period].join(isNarrow ? '\n' : ' · ')}
-      trailing={
+      chip={
         <Text variant="monoSmall" color="secondary" aria-label={formatDays(dayCount)}>
           {t('seaTime.duration.days', { days: dayCount })}
         </Text>

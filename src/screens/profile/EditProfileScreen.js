@@ -13,7 +13,7 @@ import { useProfileForm } from '../../hooks/useProfileForm';
 import { selectChangedFields } from '../../lib/profile';
 import { ProfileField } from './ProfileField';
 
-function ProfileForm({ profile, includesRejection, onDone }) {
+function ProfileForm({ profile, includesRejection, focusesNote, onDone }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { form, baseValues, hasDraftFailed, isPending, error, submit, discard } = useProfileForm({
@@ -65,7 +65,7 @@ function ProfileForm({ profile, includesRejection, onDone }) {
         <ProfileField {...fieldProps} name="nextOfKinPhone" />
       </Section>
       <Section title={t('profile.anythingElse')}>
-        <ProfileField {...fieldProps} name="correctionNote" hintText={t('profile.noteHint')} />
+        <ProfileField {...fieldProps} name="correctionNote" hintText={t('profile.noteHint')} autoFocus={focusesNote} />
       </Section>
       {(hasChanges || profile.refusedItems.length > 0) && (
         <TextButton label={t('profile.discard')} color="danger" onPress={confirmDiscard} />
@@ -87,6 +87,7 @@ export function EditProfileScreen({ navigation, route }) {
       key={profile.refusedItems.at(-1)?.id}
       profile={profile}
       includesRejection={route.params?.includesRejection}
+      focusesNote={route.params?.focusesNote}
       onDone={() => navigation.isFocused() && navigation.goBack()}
     />
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -14,6 +14,7 @@ import { getInitials } from '../../lib/profile';
 import { createStylesHook, space } from '../../theme';
 
 const AVATAR_SIZE = 54;
+const MAX_AVATAR_FONT_SCALE = 1.4;
 const MAX_INLINE_NAME_LENGTH = 20;
 const MISSING_VALUE = '–';
 const STANDING_TONES = { approved: 'success', applicant: 'info', pending: 'warning' };
@@ -23,6 +24,25 @@ function getStanding({ role, approvalStatus }) {
     return 'pending';
   }
   return role === 'applicant' ? 'applicant' : 'approved';
+}
+
+/** Decorative, so large text takes its space. */
+function Avatar({ fullName }) {
+  const styles = useStyles();
+  if (useWindowDimensions().fontScale > MAX_AVATAR_FONT_SCALE) {
+    return null;
+  }
+  return (
+    <View style={styles.avatar} aria-hidden>
+      {fullName ? (
+        <Text variant="subtitle" color="onPrimary">
+          {getInitials(fullName)}
+        </Text>
+      ) : (
+        <Icon name="person" size={24} color="onPrimary" />
+      )}
+    </View>
+  );
 }
 
 export function IdentityCard({ profile, seaTime }) {
@@ -39,15 +59,7 @@ export function IdentityCard({ profile, seaTime }) {
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <View style={styles.avatar} aria-hidden>
-          {profile.fullName ? (
-            <Text variant="subtitle" color="onPrimary" maxFontSizeMultiplier={1.2}>
-              {getInitials(profile.fullName)}
-            </Text>
-          ) : (
-            <Icon name="person" size={24} color="onPrimary" />
-          )}
-        </View>
+        <Avatar fullName={profile.fullName} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
             <Text variant="heading" style={styles.name}>

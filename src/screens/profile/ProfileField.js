@@ -22,7 +22,7 @@ const INPUT_PROPS = {
 };
 
 /** name is a key of PROFILE_FIELD_PATHS. The return key moves to nextName. */
-export function ProfileField({ form, profile, name, nextName, hintText }) {
+export function ProfileField({ form, profile, name, nextName, hintText, autoFocus }) {
   const { t } = useTranslation();
   const { formatFieldError } = useFormatters();
   const acceptedValue = profile.acceptedValues[name];
@@ -43,6 +43,7 @@ export function ProfileField({ form, profile, name, nextName, hintText }) {
     <TextField
       {...field}
       {...INPUT_PROPS[name]}
+      autoFocus={autoFocus}
       label={t(`profile.fields.${name}`)}
       error={error && formatFieldError(error)}
       hint={text && { text }}

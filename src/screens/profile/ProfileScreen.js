@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, TextButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { PartPlaceholder } from '../../components/PartPlaceholder';
 import { Row } from '../../components/Row';
 import { QueryScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useIsOnBoard, useProfile } from '../../hooks/useProfile';
 import { useSeaTime } from '../../hooks/useSeaTime';
+import { HelpRow } from '../help/HelpRow';
 import { AvailabilitySection } from './AvailabilitySection';
 import { ContactSection } from './ContactSection';
 import { ContractRow } from './ContractRow';
@@ -31,7 +32,7 @@ function SeaServiceSection({ query, onViewAll }) {
           )}
         </RowGroup>
       ) : (
-        <QueryPlaceholder query={query} />
+        <PartPlaceholder query={query} rowCount={RECENT_CONTRACT_COUNT} />
       )}
     </Section>
   );
@@ -58,12 +59,7 @@ export function ProfileScreen({ navigation }) {
           <SeaServiceSection query={seaTimeQuery} onViewAll={() => navigation.navigate('SeaTime')} />
           {!isOnBoard && <AvailabilitySection profile={profile} />}
           <RowGroup>
-            <Row
-              icon="help-buoy-outline"
-              title={t('help.title')}
-              subtitle={t('help.summary')}
-              onPress={() => navigation.navigate('Help')}
-            />
+            <HelpRow />
           </RowGroup>
         </>
       )}

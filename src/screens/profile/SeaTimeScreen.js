@@ -60,7 +60,7 @@ export function SeaTimeScreen({ navigation }) {
               <Button
                 variant="secondary"
                 label={t('seaTime.reportMissing')}
-                onPress={() => navigation.navigate('EditProfile')}
+                onPress={() => navigation.navigate('EditProfile', { focusesNote: true })}
               />
             }
           />

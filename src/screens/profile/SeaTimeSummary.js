@@ -111,6 +111,12 @@ export function SeaTimeHero({ seaTime }) {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   bar: { gap: 2 },
-  barText: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
-  barLabel: { flex: 1 },
+  barText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  barLabel: { maxWidth: '100%' },
 });
