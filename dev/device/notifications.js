@@ -13,6 +13,7 @@ export function createNotifications() {
     presented,
     scheduled,
 
+    requiresExactAlarmConsent: true,
     configure: async () => {},
     getPermission: async () => permission,
     async requestPermission() {

@@ -26,6 +26,9 @@ function submit({ id, title, body, target, timestampMs = 0 }, trigger) {
  * No push token is ever requested, which is the only thing that makes expo-notifications contact a host.
  */
 export const notifications = {
+  /** From Android 14 (API 34) exact alarms need the user's consent, whose state expo-notifications does not report. */
+  requiresExactAlarmConsent: Platform.OS === 'android' && Platform.Version >= 34,
+
   /** channelNames maps each channel to its name in Android's settings. */
   async configure(channelNames) {
     Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });

@@ -13,9 +13,13 @@ function waitForCurrentFix(location) {
 
 /** location is device.location. Resolves with { fix }, current or else last known, or { failure: 'denied' | 'unavailable' }. */
 export async function acquireFix(location, { canPrompt }) {
-  const isPermitted = (await location.hasPermission()) || (canPrompt && (await location.requestPermission()));
-  if (!isPermitted) {
-    return { failure: 'denied' };
+  try {
+    const isPermitted = (await location.hasPermission()) || (canPrompt && (await location.requestPermission()));
+    if (!isPermitted) {
+      return { failure: 'denied' };
+    }
+  } catch {
+    return { failure: 'unavailable' };
   }
   const fix = (await waitForCurrentFix(location)) ?? (await location.getLastKnownFix().catch(() => null));
   return fix ? { fix } : { failure: 'unavailable' };

@@ -28,6 +28,12 @@ test('a request that fails gives the last known fix without waiting', async () =
   expect(await acquireFix(location, { canPrompt: true })).toEqual({ fix: LAST_KNOWN_FIX });
 });
 
+test('a permission request that rejects is a failure, not an error', async () => {
+  const location = { ...createLocation(), requestPermission: () => Promise.reject(new Error('No current activity.')) };
+
+  expect(await acquireFix(location, { canPrompt: true })).toEqual({ failure: 'unavailable' });
+});
+
 test('without canPrompt the permission is not requested', async () => {
   expect(await acquireFix(createLocation(), { canPrompt: false })).toEqual({ failure: 'denied' });
 });

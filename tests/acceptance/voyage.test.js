@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/lib/dates';
 import { fill, getDateFromToday, launchSignedInApp, press } from '../support/testApp';
@@ -203,6 +203,20 @@ test('the chosen method is named with the times', async () => {
   app.goBack();
 
   expect(await screen.findByText('Karachi')).toBeOnTheScreen();
+});
+
+test('prayer alerts are scheduled again after a visit to the setting for exact alarms', async () => {
+  const { device } = await openPrayerTimes({ preferences: { prayerLocation: { source: 'city', ...JAKARTA } } });
+  await press('Prayer settings');
+  fireEvent(await screen.findByLabelText('Prayer alerts'), 'valueChange', true);
+  await waitFor(() => expect(device.notifications.scheduled.size).toBeGreaterThan(50));
+  const scheduleSpy = jest.spyOn(device.notifications, 'schedule');
+
+  await press(/^Get alerts on time/);
+  returnToForeground(device);
+
+  expect(device.system.openSettings).toHaveBeenCalled();
+  await waitFor(() => expect(scheduleSpy.mock.calls.length).toBeGreaterThan(50));
 });
 
 test('the location is in no request and no socket message', async () => {

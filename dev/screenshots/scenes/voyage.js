@@ -79,6 +79,10 @@ const scenes = [
   }),
   createPrayerScene('prayer-change-location', { run: ({ page }) => page.getByText('106°53.2′E').click() }),
   createPrayerScene('prayer-settings', { run: ({ press }) => press('voyage.prayer.settings') }),
+  createPrayerScene('prayer-alerts', {
+    preferences: { prayerLocation: JAKARTA, arePrayerAlertsEnabled: true },
+    run: ({ press }) => press('voyage.prayer.settings'),
+  }),
   createScene('position', {
     async run({ openScreen, fill, press }) {
       await openScreen('PrayerPosition');

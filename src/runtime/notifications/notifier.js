@@ -14,8 +14,8 @@ const CHANNELS = ['notices', 'statusChanges', 'expiry', 'prayers'];
 export function createNotifier({ device, sessionStore, settings, calendar, i18n, permission }) {
   const { notifications, appState, backgroundTask } = device;
   const tapStore = createStore(() => ({ target: null }));
-  const applyPlan = createScheduler(notifications);
   const t = i18n.t.bind(i18n);
+  let applyPlan = createScheduler(notifications);
   let lastOperation = Promise.resolve();
   let isScheduleUpdateQueued = false;
   let subscriptions = [];
@@ -114,6 +114,10 @@ export function createNotifier({ device, sessionStore, settings, calendar, i18n,
     tapStore,
     clearTarget,
     updateSchedule,
+    /** Makes the next update submit every notification again: Android fixes an alarm's precision when it is set. */
+    invalidateSchedule() {
+      applyPlan = createScheduler(notifications);
+    },
     /** Resolves when every operation requested so far has finished. Never rejects. */
     waitUntilIdle: () => lastOperation,
 

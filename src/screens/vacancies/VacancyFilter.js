@@ -63,6 +63,6 @@ const useStyles = createStylesHook((colors) => ({
   active: { borderColor: colors.primary, backgroundColor: colors.primary },
   chooser: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6, paddingLeft: space.md },
   inactiveChooser: { paddingRight: space.md },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: space.sm },
   clear: { alignItems: 'center', justifyContent: 'center' },
 }));
