@@ -3,6 +3,9 @@ import { create } from 'axios';
 import { ApiError, UNREACHABLE_CODE } from './ApiError';
 
 const TIMEOUT_MS = 30_000;
+// 64 kbit/s. Upload progress counts the bytes that the OS, or a satellite link's TCP proxy, has buffered, not those that
+// have arrived. So the timeout of an upload starts once its reported bytes could have arrived at this rate.
+const MIN_UPLOAD_BYTES_PER_MS = 8;
 // The server sets this header on every response. A captive portal or a failing proxy does not.
 const API_MARKER_HEADER = 'seabag-api';
 
@@ -42,12 +45,14 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onReachabili
     const controller = new AbortController();
     const abort = () => controller.abort();
     let timer = setTimeout(abort, TIMEOUT_MS);
+    const startedAt = performance.now();
     const withTimeoutReset = (onProgress) =>
       onProgress &&
       ((event) => {
         if (timer !== null) {
+          const arrivalAt = startedAt + (event.upload ? event.loaded / MIN_UPLOAD_BYTES_PER_MS : 0);
           clearTimeout(timer);
-          timer = setTimeout(abort, TIMEOUT_MS);
+          timer = setTimeout(abort, Math.max(0, arrivalAt - performance.now()) + TIMEOUT_MS);
           onProgress(event);
         }
       });

@@ -40,6 +40,23 @@ test('a transfer that makes progress outlasts the timeout', async () => {
   expect(signal.aborted).toBe(false);
 });
 
+test.each([
+  [60, false],
+  [160, true],
+])('an upload whose 1 MB is buffered at once: after %i s without a reply, isAborted=%s', async (seconds, isAborted) => {
+  const request = jest.fn(waitForAbort);
+  createClient(request)
+    .send('POST', '/documents', null, { onUploadProgress() {} })
+    .catch(() => {});
+  await jest.advanceTimersByTimeAsync(0);
+  const [{ onUploadProgress, signal }] = request.mock.lastCall;
+
+  onUploadProgress({ upload: true, loaded: 1_000_000 });
+  await jest.advanceTimersByTimeAsync(seconds * 1000);
+
+  expect(signal.aborted).toBe(isAborted);
+});
+
 test('a truncated JSON body is unreachable, not data', async () => {
   const client = createClient(async () => ({ status: 200, headers: API_HEADERS, data: '[{"id":' }));
 

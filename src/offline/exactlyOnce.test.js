@@ -6,7 +6,7 @@ import { createTestDevice } from '../../tests/support/testDevice';
 import { createAppContext } from '../runtime/createAppContext';
 
 jest.mock('axios', () => ({ create: jest.fn() }));
-jest.mock('../query/resources', () => ({ RESOURCES: {} }));
+jest.mock('../query/resources', () => ({ ...jest.requireActual('../query/resources'), RESOURCES: {} }));
 jest.mock('./writes', () => ({
   WRITES: {
     testWrite: {

@@ -33,6 +33,14 @@ export function createFileStore({ files, directory, isValid = () => true }) {
     }));
   }
 
+  async function loadValues(names) {
+    const entries = await Promise.all(names.map(async (name) => [name, await readValue(name)]));
+    store.setState(({ values }) => ({
+      values: { ...values, ...Object.fromEntries(entries.filter(([, value]) => value !== undefined)) },
+      damagedNames: entries.filter(([, value]) => value === undefined).map(([name]) => name),
+    }));
+  }
+
   const get = (name) => store.getState().values[name];
 
   return {
@@ -41,13 +49,15 @@ export function createFileStore({ files, directory, isValid = () => true }) {
 
     async load() {
       const fileNames = (await files.list(directory)).filter((fileName) => fileName.endsWith(EXTENSION));
-      const names = fileNames.map((fileName) => fileName.slice(0, -EXTENSION.length));
-      const entries = await Promise.all(names.map(async (name) => [name, await readValue(name)]));
-      store.setState({
-        values: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
-        damagedNames: entries.filter(([, value]) => value === undefined).map(([name]) => name),
-      });
+      await loadValues(fileNames.map((fileName) => fileName.slice(0, -EXTENSION.length)));
     },
+
+    /** A read can fail temporarily, as in a background launch while the phone's storage is locked. */
+    reloadDamagedValues: () =>
+      runInOrder(() => {
+        const { damagedNames } = store.getState();
+        return damagedNames.length > 0 && loadValues(damagedNames);
+      }),
 
     set: (name, value) => runInOrder(() => writeValue(name, value)),
 

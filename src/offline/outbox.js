@@ -35,15 +35,12 @@ export function createOutbox({ files, directory, createId, writes, ...senderOpti
     getItems,
     sendPendingItems: sender.sendPendingItems,
     retryNow: sender.retryNow,
-
-    async load() {
-      await itemStore.load();
-      lastSequence = getItems().at(-1)?.sequence ?? 0;
-    },
+    load: itemStore.load,
+    reloadDamagedValues: itemStore.reloadDamagedValues,
 
     /** Resolves with the item once it is on disk. It replaces a refused item of the same type and record. */
     async enqueue(type, payload, { attachments = [], isHeld = false } = {}) {
-      lastSequence += 1;
+      lastSequence = Math.max(lastSequence, getItems().at(-1)?.sequence ?? 0) + 1;
       const item = {
         id: createId(),
         sequence: lastSequence,
@@ -59,7 +56,8 @@ export function createOutbox({ files, directory, createId, writes, ...senderOpti
       };
       await itemStore.set(item.id, item);
       const obsoleteItems = getItems().filter((earlierItem) => isObsoletedBy(earlierItem, item));
-      await Promise.all(obsoleteItems.map(({ id }) => removeItem(id)));
+      // The item is stored, so a rejection here would make the user enqueue it twice.
+      await Promise.allSettled(obsoleteItems.map(({ id }) => removeItem(id)));
       sender.sendPendingItems();
       return item;
     },

@@ -5,6 +5,7 @@ import { createOutbox } from './outbox';
 const ATTACHMENT = { path: 'attachments/page.jpg', mime: 'image/jpeg', sizeBytes: 4 };
 
 const createError = (status, code = 'server_error') => new ApiError({ status, code, message: code });
+const createNoReplyError = () => createError(null, 'unreachable');
 const waitForever = () => new Promise(() => {});
 const getRecordKey = ({ recordKey = 'record' }) => recordKey;
 
@@ -14,7 +15,11 @@ async function openOutbox({ device = createTestDevice(), send = jest.fn(), get =
     files: device.files,
     directory: 'outbox',
     createId: device.createId,
-    writes: { save: { getRecordKey, send }, submit: { getRecordKey, send, supersedes: ['save'] } },
+    writes: {
+      save: { getRecordKey, send },
+      submit: { getRecordKey, send, supersedes: ['save'] },
+      remove: { getRecordKey, send, successCodes: ['not_found'] },
+    },
     isOnline: () => isOnline,
     onItemSent() {},
   });
@@ -145,4 +150,56 @@ test('an item that cannot be stored is rejected, not sent', async () => {
   await expect(outbox.enqueue('save', {})).rejects.toThrow('No space left');
 
   expect(send).not.toHaveBeenCalled();
+});
+
+test("an error with one of the write's successCodes completes the item", async () => {
+  const { outbox } = await openOutbox({ send: jest.fn().mockRejectedValue(createError(404, 'not_found')) });
+
+  await outbox.enqueue('remove', {});
+  await outbox.sendPendingItems();
+
+  expect(outbox.getItems()).toEqual([]);
+});
+
+test('the backoff does not grow while each attempt advances the checkpoint', async () => {
+  const send = jest.fn(async (_api, _payload, { saveCheckpoint }) => {
+    await saveCheckpoint({ sentBytes: send.mock.calls.length });
+    throw createNoReplyError();
+  });
+  const { outbox } = await openOutbox({ send });
+
+  await outbox.enqueue('save', {}, { attachments: [ATTACHMENT] });
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(send.mock.calls.length).toBeGreaterThanOrEqual(10);
+});
+
+test('the backoff grows while no attempt advances the checkpoint', async () => {
+  const { outbox, send } = await openOutbox({ send: jest.fn().mockRejectedValue(createNoReplyError()) });
+
+  await outbox.enqueue('save', {}, { attachments: [ATTACHMENT] });
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(send.mock.calls.length).toBeLessThanOrEqual(5);
+});
+
+test('an item whose file could not be read at launch is recovered, ahead of later items', async () => {
+  const { outbox: firstOutbox, device } = await openOutbox({ isOnline: false });
+  const firstItem = await firstOutbox.enqueue('save', {});
+  jest.spyOn(device.files, 'readText').mockRejectedValueOnce(new Error('Operation not permitted'));
+  const { outbox } = await openOutbox({ device, isOnline: false });
+
+  await outbox.reloadDamagedValues();
+  await outbox.enqueue('save', {});
+
+  expect(outbox.itemStore.getState().damagedNames).toEqual([]);
+  expect(outbox.getItems()).toMatchObject([{ id: firstItem.id, sequence: 1 }, { sequence: 2 }]);
+});
+
+test('an item is enqueued although the item that it supersedes cannot be removed', async () => {
+  const { outbox, device } = await openOutbox({ isOnline: false });
+  await outbox.enqueue('save', {});
+  jest.spyOn(device.files, 'remove').mockRejectedValue(new Error('Input/output error'));
+
+  await expect(outbox.enqueue('submit', {})).resolves.toMatchObject({ type: 'submit' });
 });

@@ -21,6 +21,10 @@ export function isTransfer(item) {
   return item.attachments.length > 0;
 }
 
+export function getAcknowledgedBytes(item) {
+  return item.checkpoint?.sentBytes ?? 0;
+}
+
 export function getItemSizeBytes(item) {
   return isTransfer(item)
     ? item.attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0)

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { calculateBackoffMs } from '../lib/backoff';
 import { fetchCurrentUser, pingServer } from '../services/session';
-import { isTransfer, selectSendableItems } from './outboxItems';
+import { getAcknowledgedBytes, isTransfer, selectSendableItems } from './outboxItems';
 
 const RETRY_BACKOFF = { baseMs: 2000, maxMs: 300_000 };
 const MAX_ERROR_REPLY_COUNT = 3;
@@ -25,13 +25,21 @@ export function createOutboxSender({ api, files, writes, itemStore, getItems, re
       // A revoked token is found out before the bytes are spent.
       await fetchCurrentUser(api);
     }
-    const result = await writes[item.type].send(api, item.payload, {
-      config: { idempotencyKey: item.id, signal },
-      item,
-      files,
-      reportProgress: (sentBytes) => setProgress(item.id, sentBytes),
-      saveCheckpoint: (checkpoint) => itemStore.update(item.id, { checkpoint }),
-    });
+    const { send, successCodes = [] } = writes[item.type];
+    let result = null;
+    try {
+      result = await send(api, item.payload, {
+        config: { idempotencyKey: item.id, signal },
+        item,
+        files,
+        reportProgress: (sentBytes) => setProgress(item.id, sentBytes),
+        saveCheckpoint: (checkpoint) => itemStore.update(item.id, { checkpoint }),
+      });
+    } catch (error) {
+      if (!successCodes.includes(error.code)) {
+        throw error;
+      }
+    }
     if (!isClosed) {
       await onItemSent(item, result);
       await removeItem(item.id);
@@ -39,14 +47,16 @@ export function createOutboxSender({ api, files, writes, itemStore, getItems, re
     }
   }
 
-  function scheduleRetry(itemId, retryAfterSeconds) {
-    const retry = { failureCount: (retries.get(itemId)?.failureCount ?? 0) + 1 };
+  /** item is as it was before the attempt. An attempt that advanced its checkpoint resets the backoff. */
+  function scheduleRetry(item, retryAfterSeconds) {
+    const hasAdvanced = getAcknowledgedBytes(itemStore.get(item.id)) > getAcknowledgedBytes(item);
+    const retry = { failureCount: hasAdvanced ? 1 : (retries.get(item.id)?.failureCount ?? 0) + 1 };
     const delayMs = Math.max(calculateBackoffMs(retry.failureCount, RETRY_BACKOFF), (retryAfterSeconds ?? 0) * 1000);
     retry.timer = setTimeout(() => {
       retry.timer = null;
       sendPendingItems();
     }, delayMs);
-    retries.set(itemId, retry);
+    retries.set(item.id, retry);
   }
 
   /** An error that is not an ApiError is local, such as an unreadable attachment, and counts as a reply. */
@@ -78,7 +88,7 @@ export function createOutboxSender({ api, files, writes, itemStore, getItems, re
       // If the failure cannot be recorded, the item is still waiting and is retried.
       await recordFailure(item, error).catch(() => {});
       if (!isClosed && itemStore.get(item.id)?.status === 'waiting') {
-        scheduleRetry(item.id, error.retryAfterSeconds);
+        scheduleRetry(item, error.retryAfterSeconds);
       }
     }
   }
@@ -91,7 +101,7 @@ export function createOutboxSender({ api, files, writes, itemStore, getItems, re
       return sendPendingItems();
     });
     activeSends.set(item.id, { item, controller, completion });
-    setProgress(item.id, item.checkpoint?.sentBytes ?? 0);
+    setProgress(item.id, getAcknowledgedBytes(item));
   }
 
   function canStart(item) {

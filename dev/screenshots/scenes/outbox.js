@@ -8,11 +8,18 @@ async function fillOutbox() {
   const upload = await outbox.enqueue('uploadDocument', { uploadKey: 'book', type: 'seaman_book' }, { attachments });
   await outbox.enqueue('uploadDocument', { uploadKey: 'coc', type: 'coc' }, { attachments, isHeld: true });
   await outbox.enqueue('markNoticeRead', { noticeId: notice.id, title: notice.title });
+  const title = 'Advanced Training for Liquefied Gas Tanker Cargo Operations';
+  const pausedUpload = await outbox.enqueue(
+    'uploadDocument',
+    { uploadKey: 'gas', type: 'other', title },
+    { attachments },
+  );
   const application = await outbox.enqueue('applyToVacancy', { vacancyId: notice.id, rank: 'Chief Officer' });
   outbox.itemStore.setState(({ values }) => ({
     values: {
       ...values,
       [upload.id]: { ...upload, checkpoint: { sentBytes: 2_700_000 } },
+      [pausedUpload.id]: { ...pausedUpload, status: 'paused' },
       [application.id]: { ...application, status: 'refused', refusal: { code: 'vacancy_closed' } },
     },
     damagedNames: ['damaged'],
@@ -26,7 +33,7 @@ async function openFilledOutbox({ page, goOffline, openScreen }) {
 }
 
 const scenes = [
-  { name: 'offline', email, height: 960, run: openFilledOutbox },
+  { name: 'offline', email, height: 1200, run: openFilledOutbox },
   {
     name: 'cancel',
     email,

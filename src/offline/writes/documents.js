@@ -48,15 +48,8 @@ export const documentWrites = {
   deleteDocument: {
     ...defineDocumentWrite('documents.detail.deleteWrite'),
     supersedes: ['confirmDocument'],
-    async send(api, { documentId }, { config }) {
-      try {
-        await deleteDocument(api, documentId, config);
-      } catch (error) {
-        if (error.code !== 'not_found') {
-          throw error;
-        }
-      }
-    },
+    send: (api, { documentId }, { config }) => deleteDocument(api, documentId, config),
+    successCodes: ['not_found'],
     applyResult: (documents, _result, { documentId }) => documents.filter(({ id }) => id !== documentId),
   },
 };

@@ -10,6 +10,7 @@ import { vacancyWrites } from './vacancies';
  *   getRecordKey  (payload) => key; items with the same key are sent in order
  *   send          (api, payload, { config, item, files, reportProgress, saveCheckpoint }) => result;
  *                 config holds the idempotencyKey and the abort signal for the API client
+ *   successCodes  optional: error codes that leave nothing to send or correct; they count as a result of null
  *   resource      optional: the cached resource that applyResult updates
  *   applyResult   (data, result, payload) => data
  *   supersedes    optional: the types of earlier unsent items of the record that this write makes obsolete

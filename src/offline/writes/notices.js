@@ -4,16 +4,8 @@ import { markNoticeRead } from '../../services/notices';
 export const noticeWrites = {
   markNoticeRead: {
     getRecordKey: ({ noticeId }) => `notice:${noticeId}`,
-    async send(api, { noticeId }, { config }) {
-      try {
-        await markNoticeRead(api, noticeId, config);
-      } catch (error) {
-        // A withdrawn notice leaves nothing to mark, and nothing for the user to correct.
-        if (error.code !== 'not_found') {
-          throw error;
-        }
-      }
-    },
+    send: (api, { noticeId }, { config }) => markNoticeRead(api, noticeId, config),
+    successCodes: ['not_found'],
     resource: 'notices',
     applyResult: (notices, _result, { noticeId }) => markNoticesRead(notices, [noticeId]),
     describe: ({ noticeId, title }, t) => ({

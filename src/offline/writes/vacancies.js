@@ -3,17 +3,9 @@ import { applyToVacancy } from '../../services/vacancies';
 export const vacancyWrites = {
   applyToVacancy: {
     getRecordKey: ({ vacancyId }) => `vacancy:${vacancyId}`,
-    async send(api, { vacancyId }, { config }) {
-      try {
-        return await applyToVacancy(api, vacancyId, config);
-      } catch (error) {
-        // An application from another phone has had the effect that the user asked for.
-        if (error.code === 'already_applied') {
-          return null;
-        }
-        throw error;
-      }
-    },
+    send: (api, { vacancyId }, { config }) => applyToVacancy(api, vacancyId, config),
+    // The user has applied from another phone.
+    successCodes: ['already_applied'],
     resource: 'vacancies',
     applyResult: (vacancies, result, { vacancyId }) =>
       vacancies.map((vacancy) =>

@@ -2,19 +2,47 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../components/Button';
+import { ErrorCallout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useConfirm } from '../../components/Confirmation';
 import { ProgressBar } from '../../components/Progress';
 import { Row } from '../../components/Row';
+import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOutbox, useSentBytes } from '../../hooks/useOutbox';
 import { useWriteDescription } from '../../hooks/useWriteDescription';
-import { getItemSizeBytes, isTransfer } from '../../offline/outboxItems';
+import { getAcknowledgedBytes, getItemSizeBytes, isTransfer } from '../../offline/outboxItems';
 import { space } from '../../theme';
 
 const STATUS_TONES = { waiting: 'neutral', sending: 'info', held: 'neutral', paused: 'warning' };
+
+/** actions is a list of { labelKey, color?, run }. The failure of one is shown above them. */
+function ItemActions({ title, actions }) {
+  const { t } = useTranslation();
+  const { run: runAction, error } = useAction(async (action) => {
+    await action.run();
+    return false;
+  });
+
+  return (
+    <View style={styles.footer}>
+      <ErrorCallout error={error} />
+      <View style={styles.actions}>
+        {actions.filter(Boolean).map((action) => (
+          <TextButton
+            key={action.labelKey}
+            label={t(action.labelKey)}
+            accessibleLabel={`${t(action.labelKey)}: ${title}`}
+            color={action.color}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
 
 /** isOnOwnScreen hides the action that opens the item's screen. */
 export function OutboxItemCard({ item, isOnOwnScreen = false }) {
@@ -26,7 +54,7 @@ export function OutboxItemCard({ item, isOnOwnScreen = false }) {
   const { icon, title, screen, params } = useWriteDescription()(item);
   const currentSentBytes = useSentBytes(item.id);
   const sizeBytes = getItemSizeBytes(item);
-  const sentBytes = Math.min(sizeBytes, currentSentBytes ?? item.checkpoint?.sentBytes ?? 0);
+  const sentBytes = Math.min(sizeBytes, currentSentBytes ?? getAcknowledgedBytes(item));
   const status = item.status === 'waiting' && currentSentBytes !== undefined ? 'sending' : item.status;
 
   async function discardItem() {
@@ -42,19 +70,22 @@ export function OutboxItemCard({ item, isOnOwnScreen = false }) {
     }
   }
 
-  const renderAction = (labelKey, onPress, color) => (
-    <TextButton label={t(labelKey)} accessibleLabel={`${t(labelKey)}: ${title}`} color={color} onPress={onPress} />
-  );
+  const resumeItem = () => outbox.resume(item.id);
 
   if (status === 'refused') {
+    // Without its feature flag the item's screen is not in the navigator.
+    const canOpen = !isOnOwnScreen && item.refusal.code !== 'feature_unavailable';
     return (
       <RowGroup>
         <Row icon={icon} title={title} alert={{ text: formatError(item.refusal), tone: 'danger' }} />
-        <View style={styles.actions}>
-          {renderAction('outbox.dismiss', discardItem, 'secondary')}
-          {renderAction('common.tryAgain', () => outbox.resume(item.id))}
-          {!isOnOwnScreen && renderAction('outbox.open', () => openScreen(screen, params))}
-        </View>
+        <ItemActions
+          title={title}
+          actions={[
+            { labelKey: 'outbox.dismiss', color: 'secondary', run: discardItem },
+            { labelKey: 'common.tryAgain', run: resumeItem },
+            canOpen && { labelKey: 'outbox.open', run: () => openScreen(screen, params) },
+          ]}
+        />
       </RowGroup>
     );
   }
@@ -73,12 +104,15 @@ export function OutboxItemCard({ item, isOnOwnScreen = false }) {
       >
         {isTransfer(item) && <ProgressBar label={title} fraction={sentBytes / sizeBytes} />}
       </Row>
-      <View style={styles.actions}>
-        {renderAction('common.cancel', discardItem, 'secondary')}
-        {item.status === 'waiting'
-          ? isTransfer(item) && renderAction('outbox.hold', () => outbox.hold(item.id))
-          : renderAction('outbox.sendNow', () => outbox.resume(item.id))}
-      </View>
+      <ItemActions
+        title={title}
+        actions={[
+          { labelKey: 'common.cancel', color: 'secondary', run: discardItem },
+          item.status === 'waiting'
+            ? isTransfer(item) && { labelKey: 'outbox.hold', run: () => outbox.hold(item.id) }
+            : { labelKey: 'outbox.sendNow', run: resumeItem },
+        ]}
+      />
     </RowGroup>
   );
 }
@@ -93,19 +127,15 @@ export function DamagedItemCard({ name }) {
         title={t('outbox.damaged')}
         alert={{ text: t('outbox.damagedHelp'), tone: 'danger' }}
       />
-      <View style={styles.actions}>
-        <TextButton label={t('outbox.dismiss')} onPress={() => outbox.discard(name)} />
-      </View>
+      <ItemActions
+        title={t('outbox.damaged')}
+        actions={[{ labelKey: 'outbox.dismiss', run: () => outbox.discard(name) }]}
+      />
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: space.xl,
-    paddingHorizontal: 14,
-  },
+  footer: { paddingHorizontal: 14 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xl },
 });
