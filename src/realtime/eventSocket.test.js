@@ -6,10 +6,11 @@ function openSocket() {
   const socket = createEventSocket({
     apiUrl: 'https://crew.invalid',
     createWebSocket(url) {
-      connections.push({ url, send: jest.fn(), close() {} });
+      connections.push({ url, send: jest.fn(), close: jest.fn() });
       return connections.at(-1);
     },
     getToken: async () => 'token',
+    onReady() {},
     onChange,
   });
   socket.open();
@@ -64,4 +65,30 @@ test('a closed socket does not reconnect', () => {
   jest.runAllTimers();
 
   expect(connections).toHaveLength(1);
+});
+
+test('a connection that is not ready within 30 s is replaced', () => {
+  const { connections } = openSocket();
+
+  jest.advanceTimersByTime(32_000);
+
+  expect([connections.length, connections[0].close.mock.calls.length]).toEqual([2, 1]);
+});
+
+test('a ready connection stays open and sends a heartbeat every 5 minutes', () => {
+  const { connections } = openSocket();
+  connections[0].onmessage({ data: '{"type":"ready"}' });
+
+  jest.advanceTimersByTime(600_000);
+
+  expect([connections.length, connections[0].send.mock.calls.length]).toEqual([1, 2]);
+});
+
+test('a connection that opens after close is closed again, without the token', async () => {
+  const { socket, connections } = openSocket();
+  socket.close();
+
+  await connections[0].onopen();
+
+  expect([connections[0].close.mock.calls.length, connections[0].send.mock.calls]).toEqual([2, []]);
 });
