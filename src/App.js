@@ -1,6 +1,6 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationProvider } from './components/Confirmation';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { FailureScreen } from './components/FailureScreen';
 import { AppContext, useAppContext } from './hooks/useAppContext';
 import { useSession } from './hooks/useSession';
 import { useSettings } from './hooks/useSettings';
@@ -30,10 +31,28 @@ function useIsStarted() {
   return isStarted;
 }
 
+function SessionScreens({ navigationRef }) {
+  const { t } = useTranslation();
+  const { status, scope, restore } = useSession();
+
+  if (scope) {
+    return <SignedInApp key={scope.userId} scope={scope} navigationRef={navigationRef} />;
+  }
+  if (status === 'signedOut') {
+    return (
+      <ConfirmationProvider>
+        <SignInScreen />
+      </ConfirmationProvider>
+    );
+  }
+  return (
+    <FailureScreen title={t('common.startFailureTitle')} message={t('common.startFailureMessage')} onRetry={restore} />
+  );
+}
+
 function ThemedApp({ navigationRef }) {
   const [{ appearance }] = useSettings();
   const systemAppearance = useColorScheme();
-  const { scope } = useSession();
 
   if (!useIsStarted()) {
     return null;
@@ -41,13 +60,7 @@ function ThemedApp({ navigationRef }) {
   return (
     <ThemeContext value={THEMES[appearance] ?? THEMES[systemAppearance] ?? THEMES.light}>
       <ErrorBoundary>
-        {scope ? (
-          <SignedInApp key={scope.userId} scope={scope} navigationRef={navigationRef} />
-        ) : (
-          <ConfirmationProvider>
-            <SignInScreen />
-          </ConfirmationProvider>
-        )}
+        <SessionScreens navigationRef={navigationRef} />
       </ErrorBoundary>
     </ThemeContext>
   );

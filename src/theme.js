@@ -2,6 +2,7 @@ import { HankenGrotesk_800ExtraBold } from '@expo-google-fonts/hanken-grotesk/80
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,8 @@ export const FONT_FILES = {
   HankenGrotesk_800ExtraBold,
   IBMPlexSans_400Regular,
   IBMPlexSans_600SemiBold,
+  // The icon component would otherwise load it after the first frame, which then has no icons.
+  Ionicons,
   JetBrainsMono_500Medium,
 };
 

@@ -14,6 +14,12 @@ const navigationRef = createNavigationContainerRef();
 // A phone's multiline input grows with its text; a textarea has two rows.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
+// A phone's switch has thumbColor in both states; react-native-web's is teal when it is on.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>div:has(+ input[role=switch]) { background-color: white !important; }</style>',
+);
+
 // For the browser console and the screenshot tool.
 window.seabag = {
   context,

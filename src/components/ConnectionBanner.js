@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline, useLastUpdatedAt } from '../hooks/useConnection';
+import { useHasRefreshFailed, useIsOnline, useLastUpdatedAt } from '../hooks/useConnection';
 import { useFormatters } from '../hooks/useFormatters';
 import { useOpenScreen } from '../hooks/useOpenScreen';
 import { useDamagedItemNames, useOutboxItems } from '../hooks/useOutbox';
@@ -20,6 +20,9 @@ export function ConnectionBanner() {
   const openScreen = useOpenScreen();
   const isOnline = useIsOnline();
   const offlineTitle = useOfflineTitle();
+  const hasRefreshFailed = useHasRefreshFailed();
+  const lastUpdatedAt = useLastUpdatedAt();
+  const { formatTimeWithDate } = useFormatters();
   const items = useOutboxItems();
   const unsentItems = items.filter(({ status }) => status !== 'refused');
   const failedCount = items.length - unsentItems.length + useDamagedItemNames().length;
@@ -35,6 +38,11 @@ export function ConnectionBanner() {
     return (
       <Callout tone="warning" icon="cloud-offline-outline" title={offlineTitle} message={summary} onPress={onPress} />
     );
+  }
+  // Before the first complete refresh nothing is stale, and each screen shows its own error.
+  if (hasRefreshFailed && lastUpdatedAt) {
+    const title = t('outbox.staleSince', { time: formatTimeWithDate(lastUpdatedAt) });
+    return <Callout tone="warning" title={title} message={summary} onPress={onPress} />;
   }
   // A small write on its first attempt is gone in a moment; a banner for it would only make the screen jump.
   if (failedCount > 0 || unsentItems.some((item) => isTransfer(item) || item.errorReplyCount > 0)) {

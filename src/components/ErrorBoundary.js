@@ -1,22 +1,11 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { ScreenFrame } from './ScreenFrame';
+import { FailureScreen } from './FailureScreen';
 
 function RenderFailure({ onRetry }) {
   const { t } = useTranslation();
-  return (
-    <ScreenFrame>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('common.crashTitle')}
-        message={t('common.crashMessage')}
-        action={<Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />}
-      />
-    </ScreenFrame>
-  );
+  return <FailureScreen title={t('common.crashTitle')} message={t('common.crashMessage')} onRetry={onRetry} />;
 }
 
 /** A rendering error shows a way back to Home instead of closing the app, so the outbox keeps sending. */

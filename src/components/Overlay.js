@@ -21,7 +21,8 @@ export function Overlay({ label, onClose, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      {children}
+      {/* iOS keeps rendering a hidden modal until it has faded out, above the lock screen. */}
+      {isVisible && children}
       <PrivacyCover />
     </Modal>
   );

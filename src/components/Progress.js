@@ -11,6 +11,7 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 function getProgressProps(label, percent) {
   return {
+    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuemin': 0,

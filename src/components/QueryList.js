@@ -58,6 +58,7 @@ export function QueryList({
         renderItem={renderCell}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         refreshControl={useRefreshControl(query.refetch)}
         contentContainerStyle={useContentPadding({ hasFooter: Boolean(footer) })}
         ListHeaderComponent={

@@ -11,6 +11,11 @@ export function useLastUpdatedAt() {
   return useStore(useUserScope().accountStore, ({ lastUpdatedAt }) => lastUpdatedAt);
 }
 
+/** True while the API answers the refresh with an error. */
+export function useHasRefreshFailed() {
+  return useStore(useUserScope().refreshStore, ({ hasServerError }) => hasServerError);
+}
+
 /** Returns a function that probes the connection now, and sends what is waiting without regard to backoff. */
 export function useReconnect() {
   const { connectivity } = useAppContext();

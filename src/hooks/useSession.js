@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 
 import { useAppContext } from './useAppContext';
 
-/** Returns { status, scope, endReason, requestCode, signIn, signOut }. */
+/** Returns { status, scope, endReason, restore, requestCode, signIn, signOut }. */
 export function useSession() {
-  const { store, requestCode, signIn, signOut } = useAppContext().session;
-  return { ...useStore(store), requestCode, signIn, signOut };
+  const { store, restore, requestCode, signIn, signOut } = useAppContext().session;
+  return { ...useStore(store), restore, requestCode, signIn, signOut };
 }

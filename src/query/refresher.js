@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { calculateBackoffMs } from '../lib/backoff';
 import { fetchCurrentUser } from '../services/session';
 
@@ -5,6 +7,7 @@ const RETRY_BACKOFF = { baseMs: 5000, maxMs: 300_000 };
 
 /** Asks /me, then passes the answer to reconcile. Calls made during a refresh share one further refresh. */
 export function createRefresher({ api, reconcile, isOnline }) {
+  const store = createStore(() => ({ hasServerError: false }));
   let lastCurrentUser = null;
   let currentUserRequest = null;
   let activeRefresh = null;
@@ -33,8 +36,10 @@ export function createRefresher({ api, reconcile, isOnline }) {
         await reconcile(currentUser);
       }
       failureCount = 0;
+      store.setState({ hasServerError: false });
       return true;
-    } catch {
+    } catch (error) {
+      store.setState({ hasServerError: Boolean(error.status) && !error.isUnreachable });
       // Offline, the reconnection starts the next refresh.
       if (!isClosed && isOnline()) {
         failureCount += 1;
@@ -63,6 +68,8 @@ export function createRefresher({ api, reconcile, isOnline }) {
   }
 
   return {
+    /** { hasServerError }: the API answered the last refresh with an error, so the cache may be stale. */
+    store,
     refresh,
     getVersions: async () => (lastCurrentUser ?? (await requestCurrentUser())).resourceVersions,
 

@@ -27,15 +27,12 @@ export function createResourceCache({ api, storage, getVersions }) {
     };
   }
 
-  const fetchResource = (name) => queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: 0 });
+  // With a staleTime of 0, an entry would count as fresh after the phone's clock is set back.
+  const fetchResource = (name) => queryClient.fetchQuery({ ...getQueryOptions(name), staleTime: -Infinity });
 
   async function fetchIfChanged(name, version) {
-    const isChanged = () => !getEntry(name) || getEntry(name).version !== version;
-    if (isChanged()) {
-      await fetchResource(name);
-    }
-    // The first call may have joined a fetch that began under an older version.
-    if (isChanged()) {
+    // A call can join a fetch that began under an older version, and a cancelled fetch resolves with the older entry.
+    while (!getEntry(name) || getEntry(name).version !== version) {
       await fetchResource(name);
     }
   }

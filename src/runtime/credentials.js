@@ -22,7 +22,6 @@ export function createCredentials({ storedCredential, credential, onMissing }) {
   return {
     getToken,
 
-    /** The older token stays valid, so a failure here only postpones the renewal to the next refresh. */
     async renewIfOld(api) {
       if (Math.abs(Date.now() - credential.issuedAt) < TOKEN_REFRESH_AGE_MS) {
         return;

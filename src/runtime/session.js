@@ -10,25 +10,26 @@ import { createUserScope } from './userScope';
 
 const MISSING_TOKEN_REASON = 'session_expired';
 
-const logCopyRemovalFailure = (error) => console.warn(`Shared copies were not deleted: ${error.message}`);
+const logStorageFailure = (error) => console.warn(`A storage operation of the session failed: ${error.message}`);
 
 /**
- * Signs in and out. The store holds { status: 'loading' | 'signedOut' | 'signedIn', scope, endReason }, where
- * endReason is the error code with which the server ended the last session.
+ * Signs in and out. The store holds { status: 'loading' | 'failed' | 'signedOut' | 'signedIn', scope, endReason }.
+ * 'failed' means that restore could not read the phone's storage. endReason is the error code with which the server
+ * ended the last session.
  */
 export function createSession({ device, apiUrl, createApi, connectivity }) {
   const { files, keyValueStore, secureStore } = device;
   const store = createStore(() => ({ status: 'loading', scope: null, endReason: null }));
   const storedAccount = createStoredValue(keyValueStore, 'account');
+  // A background refresh can end the session, and the user must still get the reason at the next launch.
+  const storedEndReason = createStoredValue(keyValueStore, 'endReason');
   const storedCredential = createStoredValue(secureStore, 'credential');
   const pendingSignOuts = createPendingSignOuts({ secureStore, createApi });
   const anonymousApi = createApi({});
   let cleanUp = Promise.resolve();
   let unsubscribe;
 
-  function saveAccount(account) {
-    return storedAccount.write(account).catch((error) => console.warn(`The account was not stored: ${error.message}`));
-  }
+  const saveAccount = (account) => storedAccount.write(account).catch(logStorageFailure);
 
   async function openScope(account, credential) {
     const expireScope = (reason) => store.getState().scope === scope && closeScope(reason);
@@ -44,29 +45,58 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
     scope.start();
   }
 
-  /** Deletes what the server can send again. Outboxes, drafts and preferences stay. */
-  async function deleteServerData() {
-    await storedAccount.remove();
-    await clearCacheStorage(keyValueStore);
-    for (const userId of await listStoredUserIds(files)) {
-      await files.remove(getUserDirectories(userId).downloads);
-    }
-    await device.sharing.removeAllCopies().catch(logCopyRemovalFailure);
-    // Without the account the credential is never used, and the next launch removes it.
-    await storedCredential.remove().catch(() => {});
+  async function deleteDownloads() {
+    const userIds = await listStoredUserIds(files);
+    await Promise.all(userIds.map((userId) => files.remove(getUserDirectories(userId).downloads)));
   }
 
+  /**
+   * Deletes what the server can send again. Outboxes, drafts and preferences stay. Never rejects: one failure must not
+   * keep the rest on the phone, and each launch without a session repeats the deletion.
+   */
+  function deleteServerData() {
+    const deletions = [
+      storedAccount.remove(),
+      storedCredential.remove(),
+      clearCacheStorage(keyValueStore),
+      deleteDownloads(),
+      device.sharing.removeAllCopies(),
+    ];
+    return Promise.all(deletions.map((deletion) => deletion.catch(logStorageFailure)));
+  }
+
+  /** Never rejects, because the next sign-in awaits it. */
   function closeScope(endReason, { deletesUserFiles = false } = {}) {
     const { scope } = store.getState();
     store.setState({ status: 'signedOut', scope: null, endReason });
     cleanUp = (async () => {
-      await scope.close();
+      await scope.close().catch(logStorageFailure);
       await deleteServerData();
       if (deletesUserFiles) {
-        await files.remove(scope.directories.root);
+        await files.remove(scope.directories.root).catch(logStorageFailure);
+      }
+      if (endReason) {
+        await storedEndReason.write(endReason).catch(logStorageFailure);
       }
     })();
     return cleanUp;
+  }
+
+  async function openStoredSession() {
+    // undefined: the secure store cannot be read while the phone is locked. Each request tries it again.
+    const [account, credential, endReason] = await Promise.all([
+      storedAccount.read(),
+      storedCredential.read().catch(() => undefined),
+      storedEndReason.read(),
+    ]);
+    if (account && credential !== null) {
+      await openScope(account, credential);
+      await device.sharing.removeExpiredCopies().catch(logStorageFailure);
+      return;
+    }
+    // The iOS keychain survives a reinstall, and Android's keys do not survive a restore: one half is no session.
+    await deleteServerData();
+    store.setState({ status: 'signedOut', endReason });
   }
 
   /** Resolves with false, and deletes nothing, if other users have unsent items and confirmDiscard declines. */
@@ -84,22 +114,16 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
   return {
     store,
 
+    /** Never rejects. It can be called again while status is 'failed'. */
     async restore() {
-      unsubscribe = connectivity.store.subscribe(({ isOnline }) => isOnline && pendingSignOuts.sendAll());
+      unsubscribe ??= connectivity.store.subscribe(({ isOnline }) => isOnline && pendingSignOuts.sendAll());
       pendingSignOuts.sendAll();
-      // undefined: the secure store cannot be read while the phone is locked. Each request tries it again.
-      const [account, credential] = await Promise.all([
-        storedAccount.read(),
-        storedCredential.read().catch(() => undefined),
-      ]);
-      if (account && credential !== null) {
-        await openScope(account, credential);
-        await device.sharing.removeExpiredCopies().catch(logCopyRemovalFailure);
-        return;
+      try {
+        await openStoredSession();
+      } catch (error) {
+        logStorageFailure(error);
+        store.setState({ status: 'failed' });
       }
-      // The iOS keychain survives a reinstall, and Android's keys do not survive a restore: one half is no session.
-      await deleteServerData();
-      store.setState({ status: 'signedOut' });
     },
 
     requestCode: (email) => requestSignInCode(anonymousApi, email),
@@ -116,6 +140,7 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
       const account = { user, lastUpdatedAt: null };
       await storedCredential.write(credential);
       await storedAccount.write(account);
+      await storedEndReason.remove();
       await openScope(account, credential);
       return true;
     },
@@ -124,7 +149,8 @@ export function createSession({ device, apiUrl, createApi, connectivity }) {
     async signOut() {
       const credential = await storedCredential.read().catch(() => null);
       if (credential) {
-        await pendingSignOuts.add(credential.token);
+        // A token that cannot be queued for revocation is still deleted from the phone.
+        await pendingSignOuts.add(credential.token).catch(logStorageFailure);
       }
       if (store.getState().scope) {
         await closeScope(null, { deletesUserFiles: true });

@@ -19,8 +19,9 @@ export function createSettings({ keyValueStore }) {
 
   return {
     store,
+    /** Unreadable settings leave the defaults. */
     async load() {
-      store.setState((await storedSettings.read()) ?? {});
+      store.setState((await storedSettings.read().catch(() => null)) ?? {});
     },
     update(changes) {
       store.setState(changes);

@@ -37,7 +37,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     isOnline,
     onItemSent: applyWriteResult,
   });
-  const documentStorage = createDocumentStorage({ device, api, directories, cache, drafts, outbox });
+  const documentStorage = createDocumentStorage({ device, api, connectivity, directories, cache, drafts, outbox });
   const socket = createEventSocket({
     apiUrl,
     createWebSocket: device.network.createWebSocket,
@@ -53,7 +53,8 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     await cache.reconcile({ featureFlags: user.featureFlags, resourceVersions });
     await documentStorage.removeObsoleteData();
     accountStore.setState({ lastUpdatedAt: Date.now() });
-    await credentials.renewIfOld(api);
+    // The older token stays valid, so a failure only postpones the renewal to the next refresh.
+    await credentials.renewIfOld(api).catch(() => {});
   }
 
   async function applyWriteResult(item, result) {
@@ -85,6 +86,16 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     }
   }
 
+  async function handleAppStateChange(state) {
+    if (state !== 'inactive') {
+      handleAvailabilityChange();
+    }
+    if (state === 'active') {
+      await Promise.allSettled([outbox, drafts, preferences].map((fileStore) => fileStore.reloadDamagedValues()));
+      outbox.sendPendingItems();
+    }
+  }
+
   return {
     userId,
     directories,
@@ -95,6 +106,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
     drafts,
     preferences,
     documentStorage,
+    refreshStore: refresher.store,
     refresh,
     synchronize,
 
@@ -106,7 +118,7 @@ export function createUserScope({ device, apiUrl, api, credentials, connectivity
       subscriptions = [
         accountStore.subscribe(saveAccount),
         connectivity.store.subscribe(handleAvailabilityChange),
-        appState.subscribe((state) => state !== 'inactive' && handleAvailabilityChange()),
+        appState.subscribe(handleAppStateChange),
       ];
       documentStorage.start();
       handleAvailabilityChange();

@@ -136,3 +136,27 @@ test('the app finds the connection again by probing /ping', async () => {
   await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
   expect(getRequestedPaths(app)).toContain('/ping');
 });
+
+test('a resource that the server fails to refresh shows a banner until a refresh succeeds', async () => {
+  const { user, app } = await launchNewUser();
+  const serverError = { status: 500, headers: { 'Seabag-Api': '1' } };
+  app.link.setFault(({ path }) => (path === '/sea-service' ? serverError : null));
+  await putSeaService(user, 'MV Selat Sunda');
+  await screen.findByText(/^Could not update – last updated \d\d:\d\d$/);
+
+  app.link.setFault(() => null);
+  await app.synchronize();
+
+  await waitFor(() => expect(screen.queryByText(/^Could not update/)).toBeNull());
+});
+
+test('an approval replaces the tabs while a tab that goes is open', async () => {
+  const user = await server.office.createUser({ approvalStatus: 'pending', isInvited: true });
+  const app = await launchSignedInApp(server, user);
+  await app.openScreen('Notices');
+
+  await server.office.createUser({ externalId: user.externalId, email: user.email });
+
+  await screen.findByRole('tab', { name: 'Tasks' });
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});

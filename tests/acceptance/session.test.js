@@ -12,6 +12,8 @@ const findSignInScreen = () => screen.findByText('What is your e-mail?');
 const readCredential = ({ device }) => JSON.parse(device.disk.secrets.get('credential')).value;
 const endSessions = (user) => server.office.sendRequest('POST', `/users/${user.externalId}/end-sessions`);
 
+afterEach(() => jest.restoreAllMocks());
+
 async function launchNewUser() {
   const user = await server.office.createUser({ fullName: FULL_NAME });
   return { user, app: await launchSignedInApp(server, user) };
@@ -140,4 +142,40 @@ test('a secure store that cannot be read at launch is read again, with no sign-o
   getItem.mockRestore();
 
   expect(await app.getScope().refresh()).toBe(true);
+});
+
+test('storage that cannot be read at launch offers a retry, which restores the session', async () => {
+  const { app } = await launchNewUser();
+  await app.stop();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const list = jest.spyOn(app.device.files, 'list').mockRejectedValue(new Error('Input/output error'));
+  await app.restart();
+  await screen.findByText('Seabag could not open your data');
+  list.mockRestore();
+
+  await press('Try again');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a failed deletion at sign-out stops neither the other deletions nor the next sign-in', async () => {
+  const { user, app } = await launchNewUser();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(app.device.keyValueStore, 'removeItem').mockRejectedValueOnce(new Error('Database is full'));
+  await app.context.session.signOut();
+  expect(dumpDisk(app.device)).not.toMatch(/^(cache\/|credential$)/m);
+
+  await signInOnScreen(user);
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('the reason for the end of a session is still shown after a restart', async () => {
+  const { user, app } = await launchNewUser();
+  await endSessions(user);
+  await findSignInScreen();
+
+  await app.restart();
+
+  expect(await screen.findByText(/^Your crewing office signed you out/)).toBeOnTheScreen();
 });

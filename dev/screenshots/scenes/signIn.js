@@ -18,6 +18,35 @@ const scenes = [
     },
   },
   {
+    name: 'mail-failure',
+    async run(tools) {
+      await tools.failRoute('/auth/code', 503, 'mail_unavailable');
+      await requestCode(tools, 'rizky@example.com');
+      await tools.waitForText('errors.mail_unavailable');
+    },
+  },
+  {
+    name: 'offline',
+    async run(tools) {
+      await tools.goOffline();
+      await requestCode(tools, 'muhammad.abdurrahman.wiranatakusumah.prawiranegara@example.com');
+      await tools.waitForText('signIn.haveCode');
+    },
+  },
+  {
+    name: 'signed-out',
+    email: 'maria@example.com',
+    async run({ failRoute, refresh, waitForText }) {
+      await failRoute('/me', 401, 'session_expired');
+      await refresh();
+      await waitForText('signIn.endReasons.session_expired');
+    },
+  },
+  {
+    name: 'start-failure',
+    run: ({ page }) => page.evaluate(() => window.seabag.context.session.store.setState({ status: 'failed' })),
+  },
+  {
     name: 'code',
     async run(tools) {
       await requestCode(tools, 'rizky@example.com');
