@@ -19,7 +19,7 @@ ORIENTATION_SAMPLE_COUNT = 6
 SAMPLE_ASPECT_RATIO = 7
 MIN_MRZ_ASPECT_RATIO = 11
 MAX_MRZ_SAMPLE_COUNT = 40
-MIN_FILLER_COUNT = 4
+MIN_LENGTH_DIFFERENCE = 3
 SPARSE_LINE_COUNT = 12
 # Long side in pixels of the straightened image, and of the copy in which lines are detected.
 MAX_IMAGE_SIDE = 2000
@@ -78,22 +78,24 @@ def is_upside_down(image: NDArray, samples: list[NDArray]) -> bool:
 
 
 def find_mrz_quad(image: NDArray, quads: list[NDArray], deadline: float) -> NDArray | None:
-    """Return a line of the MRZ in reading direction, which is towards the end that has more fillers."""
+    """Return a line of the MRZ in reading direction. Data is at its start and fillers are at its end."""
     lines = map(straightening.align_with_long_side, quads)
     long_lines = [quad for quad in lines if straightening.is_elongated(quad, MIN_MRZ_ASPECT_RATIO)]
     long_lines.sort(key=lambda quad: -straightening.measure_quad(quad)[0])
     for quad in long_lines[:MAX_MRZ_SAMPLE_COUNT]:
         if time.monotonic() >= deadline:
             break
-        start_count, end_count = (count_fillers(image, cut_sample(quad, position)) for position in (0.1, 0.9))
-        if max(start_count, end_count) >= MIN_FILLER_COUNT:
-            return quad if end_count > start_count else straightening.flip_quad(quad)
+        samples = [read_mrz_sample(image, cut_sample(quad, position)) for position in (0.1, 0.9)]
+        # OCR miscounts a run of fillers, so compare the other characters.
+        start_length, end_length = (len(sample.replace("<", "")) for sample in samples)
+        if any("<<<" in sample for sample in samples) and abs(start_length - end_length) >= MIN_LENGTH_DIFFERENCE:
+            return quad if start_length > end_length else straightening.flip_quad(quad)
     return None
 
 
-def count_fillers(image: NDArray, quad: NDArray) -> int:
+def read_mrz_sample(image: NDArray, quad: NDArray) -> str:
     line = recognize_line(image, quad)
-    return sum(normalize_character(character) == "<" for character in line.text) if line else 0
+    return "".join(map(normalize_character, line.text)) if line else ""
 
 
 def locate_data_page(
