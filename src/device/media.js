@@ -4,7 +4,15 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { FileError, fitWithin, isPngWithAlpha, JPEG_MIME, PDF_MIME, PNG_MIME } from '../lib/documentFiles';
+import {
+  FileError,
+  fitWithin,
+  isPngWithAlpha,
+  isWebpWithAlpha,
+  JPEG_MIME,
+  PDF_MIME,
+  PNG_MIME,
+} from '../lib/documentFiles';
 import { PdfPage, PdfViewer } from './pdfViews';
 
 const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -40,6 +48,28 @@ async function withRenderedImage(context, processImage) {
   }
 }
 
+async function deleteTemporaryFile(uri) {
+  const file = new File(uri);
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+/** A screenshot has an alpha channel but is opaque. libwebp writes the channel only if a pixel is transparent. */
+async function hasTransparentPixel(image) {
+  const { uri } = await image.saveAsync({ format: SaveFormat.WEBP, compress: 0 });
+  const header = readHeader(uri);
+  await deleteTemporaryFile(uri);
+  return isWebpWithAlpha(header);
+}
+
+async function saveImage(image, { hasAlphaChannel, quality }) {
+  // Android's JPEG encoder turns transparent pixels black, which hides black text. The server puts a PNG on white.
+  const isPng = Platform.OS === 'android' && hasAlphaChannel && (await hasTransparentPixel(image));
+  const { uri } = await image.saveAsync({ format: isPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality });
+  return { uri, mime: isPng ? PNG_MIME : JPEG_MIME };
+}
+
 /** Each picker resolves with a list of temporary files { uri, name? }, empty if cancelled, or rejects with FileError. */
 export const media = {
   PdfPage,
@@ -72,22 +102,14 @@ export const media = {
 
   /** Resolves with a new temporary file { uri, mime }: upright, without metadata, and at most maxSide pixels long. */
   async convertImage(uri, { maxSide, quality }) {
-    // Android's JPEG encoder turns transparent pixels black, which hides black text. The server puts a PNG on white.
-    const isPng = Platform.OS === 'android' && isPngWithAlpha(readHeader(uri));
-    const saveOptions = { format: isPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality };
+    const hasAlphaChannel = isPngWithAlpha(readHeader(uri));
     // Decoding applies the EXIF orientation, so the size to fit is known only afterwards.
-    const savedImage = await withRenderedImage(ImageManipulator.manipulate(uri), (image) =>
+    return withRenderedImage(ImageManipulator.manipulate(uri), (image) =>
       withRenderedImage(ImageManipulator.manipulate(image).resize(fitWithin(image, maxSide)), (resizedImage) =>
-        resizedImage.saveAsync(saveOptions),
+        saveImage(resizedImage, { hasAlphaChannel, quality }),
       ),
     );
-    return { uri: savedImage.uri, mime: isPng ? PNG_MIME : JPEG_MIME };
   },
 
-  async deleteTemporaryFile(uri) {
-    const file = new File(uri);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  deleteTemporaryFile,
 };

@@ -80,6 +80,15 @@ export function isPngWithAlpha(header) {
   );
 }
 
+const WEBP_FLAGS_OFFSET = 20;
+const WEBP_ALPHA_FLAG = 0x10;
+
+/** header is the first bytes of a lossy WebP file, which has flags only in its extended format, VP8X. */
+export function isWebpWithAlpha(header) {
+  const isExtended = String.fromCharCode(...header.slice(8, 16)) === 'WEBPVP8X';
+  return isExtended && Boolean(header[WEBP_FLAGS_OFFSET] & WEBP_ALPHA_FLAG);
+}
+
 /** Returns the pages with the one at path swapped with its predecessor. */
 export function movePageEarlier(pages, path) {
   const index = pages.findIndex((page) => page.path === path);

@@ -1,3 +1,5 @@
+import { getExpiry } from './expiry';
+
 export const REVIEW_FIELD_NAMES = ['number', 'issueDate', 'expiryDate', 'authority', 'holderName'];
 
 /** Returns the review form's values as the server read them. */
@@ -71,4 +73,31 @@ export function findDuplicate({ number, document, documents }) {
       !archivedAt &&
       normalizeNumber(extracted.number) === normalizedNumber,
   );
+}
+
+/**
+ * Returns { [field name]: key under documents.review } for the fields that have a hint. Where several apply, a
+ * comparison with the user's other data precedes the reader's uncertainty, which precedes a past expiry date.
+ */
+export function findReviewHints({ document, values, duplicate, profileName, today }) {
+  const extractedValues = getExtractedValues(document);
+  const hints = {};
+  if (getExpiry(values.expiryDate, today).state === 'expired') {
+    hints.expiryDate = 'alreadyExpired';
+  }
+  for (const name of REVIEW_FIELD_NAMES) {
+    if (document.readings?.[name]?.isUncertain && values[name] === extractedValues[name]) {
+      hints[name] = 'uncertain';
+    }
+  }
+  if (duplicate) {
+    hints.number = 'duplicate';
+  }
+  if (profileName && values.holderName.trim()) {
+    hints.holderName = isSameName(values.holderName, profileName) ? 'nameMatches' : 'nameDiffers';
+  }
+  if (values.neverExpires) {
+    delete hints.expiryDate;
+  }
+  return hints;
 }

@@ -1,4 +1,11 @@
-import { findDateErrors, findDuplicate, isSameName, normalizeReviewValues } from './documentReview';
+import {
+  findDateErrors,
+  findDuplicate,
+  findReviewHints,
+  getExtractedValues,
+  isSameName,
+  normalizeReviewValues,
+} from './documentReview';
 
 const TODAY = '2027-01-11';
 
@@ -54,4 +61,23 @@ test('stray whitespace is removed from typed values', () => {
   const values = { title: '', number: ' AB  771204 ', authority: 'DFA\nIloilo', holderName: '' };
 
   expect(normalizeReviewValues(values)).toMatchObject({ number: 'AB 771204', authority: 'DFA Iloilo' });
+});
+
+test.each([
+  ['uncertain values are marked', {}, { authority: 'uncertain', expiryDate: 'uncertain' }],
+  ['an edited value is not marked', { authority: 'DFA Iloilo' }, { expiryDate: 'uncertain' }],
+  ['an expiry that neverExpires overrides is not marked', { neverExpires: true }, { authority: 'uncertain' }],
+  [
+    'a past expiry is pointed out',
+    { expiryDate: '2027-01-10' },
+    { authority: 'uncertain', expiryDate: 'alreadyExpired' },
+  ],
+])('in the review, %s', (_description, changes, expectedHints) => {
+  const document = {
+    extracted: { number: 'AB771204', authority: 'DFA lloilo', expiryDate: '2030-04-03' },
+    readings: { number: { isUncertain: false }, authority: { isUncertain: true }, expiryDate: { isUncertain: true } },
+  };
+  const values = { ...getExtractedValues(document), ...changes };
+
+  expect(findReviewHints({ document, values, today: TODAY })).toEqual(expectedHints);
 });

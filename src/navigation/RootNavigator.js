@@ -44,8 +44,8 @@ export function RootNavigator({ navigationRef }) {
           component={TabNavigator}
           options={{ headerShown: false, title: t('common.back') }}
         />
-        {stackRoutes.map(({ name, component, titleKey }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title: t(titleKey) }} />
+        {stackRoutes.map(({ name, component, titleKey, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title: t(titleKey), ...options }} />
         ))}
       </Stack.Navigator>
       {isReady && <NotificationTargetOpener navigationRef={navigationRef} />}

@@ -12,7 +12,7 @@ import { taskRoutes } from '../screens/tasks/routes';
 import { vacancyRoutes } from '../screens/vacancies/routes';
 import { voyageRoutes } from '../screens/voyage/routes';
 
-/** Each is { name, component, titleKey, flag?, tabIcon? }. tabIcon is the filled Ionicons name. */
+/** Each is { name, component, titleKey, flag?, tabIcon?, options? }: the filled Ionicons name, and stack options. */
 const ROUTES = [
   ...documentRoutes,
   ...healthRoutes,

@@ -8,6 +8,7 @@ import {
   pickFiles,
   putVerifiedDocument,
   uploadFiles,
+  writeTextPdf,
 } from '../support/documents';
 import { chooseDate, fill, launchSignedInApp, press } from '../support/testApp';
 import { setUpServer } from '../support/testServer';
@@ -78,6 +79,15 @@ test('the review shows the file that was just uploaded without downloading it', 
   expect(app.link.requests.filter(({ path }) => path.includes('/files/'))).toEqual([]);
 });
 
+test('a date that could be day or month first is marked for checking', async () => {
+  const app = await launchSignedInApp(server, await server.office.createUser());
+  const lines = ['Medical certificate', 'Certificate number: MC-26-11873', 'Date of expiry: 03/04/2045'];
+
+  await uploadFiles(app, { type: 'medical', paths: [writeTextPdf(lines)] });
+
+  expect(await screen.findByText('Hard to read. Please check.', {}, EXTRACTION_WAIT)).toBeOnTheScreen();
+});
+
 test('a holder name that differs from the profile is flagged and kept', async () => {
   await openCertificateReview(await server.office.createUser({ fullName: 'Budi Santoso' }));
 
@@ -146,4 +156,16 @@ test('deleting a document also deletes its scan and its draft from the phone', a
 
   await waitFor(async () => expect(await fetchDocuments(app)).toEqual([]));
   await waitFor(() => expect([...listStoredPaths(app, 'scans'), ...listStoredPaths(app, 'drafts')]).toEqual([]));
+});
+
+test('deleting in a review opened from the document also closes the document', async () => {
+  const { app, documentId } = await openCertificateReview();
+  await app.openScreen('Documents');
+  await app.openScreen('Document', { documentId });
+  await press('Check the details');
+
+  await press('Delete this upload');
+  await press('Delete');
+
+  await waitFor(() => expect(app.navigationRef.getCurrentRoute().name).toBe('Documents'));
 });

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CERTIFICATE_PATH, listStoredPaths, pickFiles, putVerifiedDocument, writeLargePdf } from '../support/documents';
 import { getDateFromToday, launchSignedInApp, press } from '../support/testApp';
@@ -131,6 +131,21 @@ test('a renewal names the document that it replaces', async () => {
 
   await screen.findByText('Extracting…');
   expect((await app.getScope().api.get('/documents'))[0]).toMatchObject({ type: 'coc', replacesId: certificate.id });
+});
+
+test('a document whose renewal waits on the phone does not offer another', async () => {
+  const { app, certificate } = await openJoiningPack();
+  app.goOffline();
+  await app.openScreen('Document', { documentId: certificate.id });
+  await press('Renew');
+  await pickFiles(app, 'PDF', [CERTIFICATE_PATH]);
+  await press('Upload PDF');
+  await screen.findByText('Saved on your phone');
+
+  await act(async () => app.navigationRef.goBack());
+
+  expect(await screen.findByText('Its replacement has not been sent yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Renew' })).toBeNull();
 });
 
 test('a verified document is archived, not deleted', async () => {

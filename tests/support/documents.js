@@ -31,6 +31,20 @@ export function writeLargePdf(paddingBytes) {
   );
 }
 
+/** A PDF of one page whose text layer holds the lines. */
+export function writeTextPdf(lines) {
+  const content = `BT /F1 14 Tf 28 TL 72 760 Td ${lines.map((line) => `(${line}) Tj T*`).join(' ')} ET`;
+  const resources = '<</Font <</F1 <</Type /Font /Subtype /Type1 /BaseFont /Helvetica>>>>>>';
+  const objects = [
+    '<</Type /Catalog /Pages 2 0 R>>',
+    '<</Type /Pages /Kids [3 0 R] /Count 1>>',
+    `<</Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources ${resources} /Contents 4 0 R>>`,
+    `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
+  ].map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`);
+  // PDFium rebuilds the missing cross-reference table.
+  return writeTemporaryFile('text.pdf', `%PDF-1.4\n${objects.join('')}trailer\n<</Root 1 0 R>>\n%%EOF\n`);
+}
+
 /** Has the picker of the open AddDocument screen return the files. source is 'Camera', 'Photos' or 'PDF'. */
 export function pickFiles(app, source, paths) {
   app.device.media.queueFiles(...paths);

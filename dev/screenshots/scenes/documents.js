@@ -10,6 +10,10 @@ const LARGE_PDF = {
   mimeType: 'application/pdf',
   buffer: Buffer.concat([fs.readFileSync(getSamplePath('certificate-of-competency.pdf')), Buffer.alloc(4_300_000)]),
 };
+// Chromium's PDF viewer raises no event that the page can see.
+const PDF_RENDER_MS = 3000;
+const LONG_NAME = 'Muhammad Abdurrahman Wirawan Kusumaatmadja Notonegoro Putera';
+const LONG_TITLE = 'Proficiency in survival craft and rescue boats (not fast ones)';
 
 const openList = ({ openScreen }) => openScreen('Documents');
 
@@ -17,7 +21,9 @@ async function openDocument({ getResource, openScreen }, screenName, isMatch) {
   await openScreen(screenName, { documentId: (await getResource('documents')).find(isMatch).id });
 }
 
-const openReview = (tools) => openDocument(tools, 'DocumentReview', ({ status }) => status === 'review_needed');
+const openReview = (tools) => openDocument(tools, 'DocumentReview', isInReview);
+const isInReview = ({ status }) => status === 'review_needed';
+const isPdf = ({ mime }) => mime === 'application/pdf';
 const isCertificate = ({ type }) => type === 'coc';
 
 async function addFiles(
@@ -27,15 +33,27 @@ async function addFiles(
   await tools.openScreen('AddDocument', { type });
   const [chooser] = await Promise.all([tools.page.waitForEvent('filechooser'), tools.press(sourceKey)]);
   await chooser.setFiles(files);
-  await tools.page
-    .getByRole('button', { name: await tools.translate(sourceKey), disabled: false })
-    .last()
-    .waitFor();
+  await tools.waitForText('documents.form.discard');
 }
 
 async function uploadPassport(tools) {
   await addFiles(tools);
   await tools.press('documents.form.upload');
+}
+
+/** Has the app receive the seafarer's documents with changes applied to each. */
+const changeDocuments =
+  (getChanges) =>
+  ({ page, server }) =>
+    page.route(`${server.url}/api/v1/documents`, async (route) => {
+      const response = await route.fetch();
+      const json = (await response.json()).map((document) => ({ ...document, ...getChanges(document) }));
+      await route.fulfill({ response, json });
+    });
+
+async function openChangedDocument(tools, screenName, isMatch) {
+  await tools.refresh();
+  await openDocument(tools, screenName, isMatch);
 }
 
 const scenes = [
@@ -132,11 +150,60 @@ const scenes = [
   {
     name: 'scan-pack',
     email,
-    height: 1900,
+    height: 1600,
     async run({ openScreen, page, waitForText }) {
       await openScreen('Joining');
       await page.getByRole('button', { name: /\d (KB|MB)$/ }).click();
       await waitForText('documents.pack.complete');
+    },
+  },
+  {
+    name: 'review-invalid',
+    email,
+    beforeSignIn: changeDocuments(() => ({ extracted: {}, readings: {} })),
+    async run(tools) {
+      await openChangedDocument(tools, 'DocumentReview', isInReview);
+      await tools.press('documents.review.confirm');
+    },
+  },
+  {
+    name: 'detail-long',
+    email,
+    height: 960,
+    beforeSignIn: changeDocuments(({ extracted }) => ({
+      status: 'submitted',
+      title: LONG_TITLE,
+      note: 'Renewed in Jakarta. The original is with the harbour office until Friday.',
+      extracted: { ...extracted, holderName: LONG_NAME },
+    })),
+    run: (tools) => openChangedDocument(tools, 'Document', isCertificate),
+  },
+  {
+    name: 'scan-interrupted',
+    email,
+    beforeSignIn: changeDocuments(() => ({ sizeBytes: 9_400_000 })),
+    async run(tools) {
+      await openChangedDocument(tools, 'DocumentScan', isPdf);
+      await tools.goOffline();
+      await tools.page.getByRole('button', { name: /\d MB$/ }).click();
+      await tools.waitForText('documents.scan.interrupted');
+    },
+  },
+  {
+    name: 'pdf-scan',
+    email,
+    async run(tools) {
+      await openDocument(tools, 'DocumentScan', isPdf);
+      await tools.page.waitForTimeout(PDF_RENDER_MS);
+    },
+  },
+  {
+    name: 'pdf-review',
+    email,
+    beforeSignIn: changeDocuments(() => ({ status: 'review_needed' })),
+    async run(tools) {
+      await openChangedDocument(tools, 'DocumentReview', isPdf);
+      await tools.page.waitForTimeout(PDF_RENDER_MS);
     },
   },
   { name: 'loading', email, beforeSignIn: ({ stallRoute }) => stallRoute('/documents'), run: openList },

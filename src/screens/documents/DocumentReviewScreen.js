@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, TextButton } from '../../components/Button';
@@ -8,12 +9,13 @@ import { useDocumentReview } from '../../hooks/useDocumentReview';
 import { useDocument } from '../../hooks/useDocuments';
 import { DocumentPlaceholder } from './DocumentPlaceholder';
 import { DocumentScreen } from './DocumentScreen';
-import { ReviewForm } from './ReviewForm';
+import { ReviewExcerpt, ReviewForm } from './ReviewForm';
 import { ExtractionStep } from './UploadStep';
 import { useDocumentRemoval } from './useDocumentRemoval';
 
 function Review({ document, navigation }) {
   const { t } = useTranslation();
+  const [activeName, setActiveName] = useState(null);
   const removal = useDocumentRemoval(document);
   const { form, confirmation, error } = useDocumentReview(document, {
     onConfirmed: () => navigation.popTo('Document', { documentId: document.id }),
@@ -23,13 +25,14 @@ function Review({ document, navigation }) {
     <Screen
       footer={
         <>
+          <ReviewExcerpt document={document} activeName={activeName} />
           <ErrorCallout error={error ?? removal.error} />
           <Button label={t('documents.review.confirm')} isPending={confirmation.isPending} onPress={confirmation.run} />
         </>
       }
     >
       <WriteStatus item={document.write} />
-      <ReviewForm document={document} form={form} />
+      <ReviewForm {...{ document, form, activeName, setActiveName }} />
       <TextButton label={t('documents.review.delete')} color="danger" onPress={removal.run} />
     </Screen>
   );

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, TextButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Callout, ErrorCallout } from '../../components/Callout';
 import { RowGroup } from '../../components/Card';
 import { ContractWarning } from '../../components/ContractWarning';
+import { DismissWriteButton } from '../../components/DismissWriteButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useContractWarnings } from '../../hooks/useContractWarnings';
 import { useDocument } from '../../hooks/useDocuments';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import { useIsScanStored } from '../../hooks/useScans';
 import { describeContent } from '../../lib/documentFiles';
 import { DocumentPlaceholder } from './DocumentPlaceholder';
@@ -28,14 +29,11 @@ const MAIN_ACTIONS = {
 
 function StatusNotice({ document: { status, write, archivedAt, rejectReason } }) {
   const { t } = useTranslation();
-  const outbox = useOutbox();
 
   if (write) {
     return (
       <WriteStatus item={write}>
-        {write.status === 'refused' && status !== 'review_needed' && (
-          <TextButton label={t('outbox.dismiss')} onPress={() => outbox.discard(write.id)} />
-        )}
+        {write.status === 'refused' && status !== 'review_needed' && <DismissWriteButton item={write} />}
       </WriteStatus>
     );
   }
@@ -77,8 +75,18 @@ function DocumentDetails({ query, document, navigation }) {
   const removal = useDocumentRemoval(document);
   const contractWarning = useContractWarnings()[document.id];
   const { id: documentId, type, status, archivedAt } = document;
-  const renewal = query.data.find((other) => other.replacesId === documentId && !other.archivedAt && !archivedAt);
-  const mainAction = !archivedAt && !renewal && MAIN_ACTIONS[status];
+  const renewal = query.data.find((other) => other.replacesId === documentId && !other.archivedAt);
+  const unsentRenewal = useOutboxItems('uploadDocument').find(({ payload }) => payload.replacesId === documentId);
+  const hasRenewal = !archivedAt && Boolean(renewal ?? unsentRenewal);
+  const mainAction = !archivedAt && !hasRenewal && MAIN_ACTIONS[status];
+
+  function openRenewal() {
+    if (renewal) {
+      navigation.push('Document', { documentId: renewal.id });
+    } else {
+      navigation.push('DocumentUpload', { uploadKey: unsentRenewal.payload.uploadKey });
+    }
+  }
 
   function runMainAction() {
     if (mainAction.isReview) {
@@ -94,11 +102,11 @@ function DocumentDetails({ query, document, navigation }) {
       footer={mainAction && <Button icon={mainAction.icon} label={t(mainAction.labelKey)} onPress={runMainAction} />}
     >
       <StatusNotice document={document} />
-      {renewal && (
+      {hasRenewal && (
         <Callout
           icon="sync-outline"
-          title={t('documents.detail.hasRenewal')}
-          onPress={() => navigation.push('Document', { documentId: renewal.id })}
+          title={t(renewal ? 'documents.detail.hasRenewal' : 'documents.detail.hasUnsentRenewal')}
+          onPress={openRenewal}
         />
       )}
       <ContractWarning warning={contractWarning} />

@@ -13,25 +13,21 @@ const A4_ASPECT_RATIO = 210 / 297;
 const ZOOMED_PAGE_BOUNDS = { width: 720, height: 1020 };
 const HIGHLIGHT_MARGIN = 0.008;
 
-const toPercent = (fraction) => `${100 * fraction}%`;
+const formatPercent = (fraction) => `${100 * fraction}%`;
 
 function getHighlightBox({ x, y, width, height }) {
   return {
-    left: toPercent(x - HIGHLIGHT_MARGIN),
-    top: toPercent(y - HIGHLIGHT_MARGIN),
-    width: toPercent(width + 2 * HIGHLIGHT_MARGIN),
-    height: toPercent(height + 2 * HIGHLIGHT_MARGIN),
+    left: formatPercent(x - HIGHLIGHT_MARGIN),
+    top: formatPercent(y - HIGHLIGHT_MARGIN),
+    width: formatPercent(width + 2 * HIGHLIGHT_MARGIN),
+    height: formatPercent(height + 2 * HIGHLIGHT_MARGIN),
   };
 }
 
-/** One page of a stored file, filling its parent. With region, it zooms to that part of the page and outlines it. */
-export function PageView({ path, isPdf, pageIndex, region }) {
+function ZoomedPage({ uri, isPdf, pageIndex, region, frame, onError }) {
   const styles = useStyles();
   const { PdfPage } = useDevice().media;
-  const uri = useFileUri(path);
-  const [frame, setFrame] = useState({ width: 1, height: 1, isMeasured: false });
   const [aspectRatio, setAspectRatio] = useState(A4_ASPECT_RATIO);
-  const [isUnreadable, setIsUnreadable] = useState(false);
   const page = fitPage(frame, aspectRatio);
   const zoomedPage = fitPage(ZOOMED_PAGE_BOUNDS, aspectRatio);
   const maxScale = zoomedPage.width / page.width;
@@ -41,7 +37,33 @@ export function PageView({ path, isPdf, pageIndex, region }) {
     transform: [{ translateX: withTiming(x) }, { translateY: withTiming(y) }, { scale: withTiming(scale / maxScale) }],
   }));
   const handleLoad = ({ width, height }) => width > 0 && height > 0 && setAspectRatio(width / height);
-  const handleError = () => setIsUnreadable(true);
+
+  return (
+    <Animated.View style={[zoomedPage, zoomStyle]}>
+      {isPdf ? (
+        <PdfPage uri={uri} pageIndex={pageIndex} onLoad={handleLoad} onError={onError} />
+      ) : (
+        <Image
+          source={uri}
+          cachePolicy="memory"
+          contentFit="contain"
+          accessibilityLabel=""
+          onLoad={({ source }) => handleLoad(source)}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {region && <View style={[styles.highlight, getHighlightBox(region), { borderWidth: (2 * maxScale) / scale }]} />}
+    </Animated.View>
+  );
+}
+
+/** One page of a stored file, filling its parent. With region, it zooms to that part of the page and outlines it. */
+export function PageView({ path, isPdf, pageIndex, region }) {
+  const styles = useStyles();
+  const uri = useFileUri(path);
+  const [frame, setFrame] = useState(null);
+  const [isUnreadable, setIsUnreadable] = useState(false);
 
   if (isUnreadable) {
     return <UnreadableScan />;
@@ -49,28 +71,11 @@ export function PageView({ path, isPdf, pageIndex, region }) {
   return (
     <View
       aria-hidden
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame({ ...layout, isMeasured: true })}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
       style={[StyleSheet.absoluteFill, styles.frame]}
     >
-      {uri && frame.isMeasured && (
-        <Animated.View style={[zoomedPage, zoomStyle]}>
-          {isPdf ? (
-            <PdfPage uri={uri} pageIndex={pageIndex} onLoad={handleLoad} onError={handleError} />
-          ) : (
-            <Image
-              source={uri}
-              cachePolicy="memory"
-              contentFit="contain"
-              accessibilityLabel=""
-              onLoad={({ source }) => handleLoad(source)}
-              onError={handleError}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          {region && (
-            <View style={[styles.highlight, getHighlightBox(region), { borderWidth: (2 * maxScale) / scale }]} />
-          )}
-        </Animated.View>
+      {uri && frame && (
+        <ZoomedPage {...{ uri, isPdf, pageIndex, region, frame }} onError={() => setIsUnreadable(true)} />
       )}
     </View>
   );

@@ -33,6 +33,7 @@ export function PagesField({ ref, pages, error, pickerError, isPreparing, onPick
   const { formatBytes } = useFormatters();
   const isNarrow = useIsNarrow();
   const hasPdf = isPdf(pages[0]);
+  const canAddPage = !hasPdf && pages.length < MAX_PAGE_COUNT;
   const summary =
     pages.length > 0
       ? t('documents.form.pageSummary', {
@@ -65,21 +66,23 @@ export function PagesField({ ref, pages, error, pickerError, isPreparing, onPick
           onMoveEarlier={(path) => onUpdate((currentPages) => movePageEarlier(currentPages, path))}
         />
       </Field>
-      <View style={styles.sources}>
-        {SOURCES.map(({ source, icon, labelKey }) => (
-          <Button
-            key={source}
-            variant="secondary"
-            icon={isNarrow ? undefined : icon}
-            label={t(labelKey)}
-            isDisabled={isPreparing}
-            onPress={() => onPick(source)}
-            style={styles.source}
-          />
-        ))}
-      </View>
+      {canAddPage && (
+        <View style={styles.sources}>
+          {SOURCES.map(({ source, icon, labelKey }) => (
+            <Button
+              key={source}
+              variant="secondary"
+              icon={isNarrow ? undefined : icon}
+              label={t(labelKey)}
+              isDisabled={isPreparing}
+              onPress={() => onPick(source)}
+              style={styles.source}
+            />
+          ))}
+        </View>
+      )}
       {pickerError && <PickerNotice error={pickerError} />}
-      {!pickerError && !hasPdf && <Callout icon="bulb-outline" message={t('documents.form.tip')} />}
+      {!pickerError && canAddPage && <Callout icon="bulb-outline" message={t('documents.form.tip')} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { TextField } from '../../components/TextField';
 import { useToday } from '../../hooks/useCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsScanStored } from '../../hooks/useScans';
 import { isPdf } from '../../lib/documentFiles';
 import { findDateErrors, REVIEW_FIELD_NAMES } from '../../lib/documentReview';
 import { isTitleRequired } from '../../lib/documents';
@@ -19,17 +19,31 @@ import { ScanPreview } from './ScanPreview';
 import { useReviewHints } from './useReviewHints';
 
 const FIELDS_BELOW_PREVIEW = ['authority', 'holderName'];
-const VERBATIM_INPUT = { autoCorrect: false, autoComplete: 'off', returnKeyType: 'done' };
+const VERBATIM_INPUT = { autoCorrect: false, autoComplete: 'off' };
 
-/** The fields beside the page. Focusing one zooms the page to where its value was read. */
-export function ReviewForm({ document, form: { control, trigger, getFieldState } }) {
+/**
+ * The part of the page where the active field was read, if the keyboard pushes the preview out of sight of that field.
+ * It belongs in the footer: among the fields it would move the input after the scroll view has measured it.
+ */
+export function ReviewExcerpt({ document, activeName }) {
+  const isNarrow = useIsNarrow();
+  const isStored = useIsScanStored(document);
+  const region = document.readings?.[activeName]?.region;
+
+  if (!region || !isStored || !(isNarrow || FIELDS_BELOW_PREVIEW.includes(activeName))) {
+    return null;
+  }
+  return <ScanPreview document={document} pageIndex={region.pageIndex} region={region} style={styles.excerpt} />;
+}
+
+/** The fields beside the page, which zooms to where the value of the field activeName was read. */
+export function ReviewForm({ document, form: { control, trigger, getFieldState }, activeName, setActiveName }) {
   const { t } = useTranslation();
   const { formatFieldError } = useFormatters();
   const today = useToday();
   const isNarrow = useIsNarrow();
   const values = useWatch({ control });
   const getHint = useReviewHints(document, values);
-  const [activeName, setActiveName] = useState(null);
 
   const readings = document.readings ?? {};
   const region = readings[activeName]?.region;
@@ -47,26 +61,28 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
   }
 
   function renderField(name, renderControl, rules) {
-    // The keyboard pushes the preview out of sight of these fields, so each gets its own line of the page.
-    const showsExcerpt = hasFiles && region && name === activeName && (isNarrow || FIELDS_BELOW_PREVIEW.includes(name));
     return (
-      <View style={styles.field}>
-        {showsExcerpt && (
-          <ScanPreview document={document} pageIndex={pageIndex} region={region} style={styles.excerpt} />
-        )}
-        <Controller
-          {...{ control, name, rules }}
-          render={({ field: { ref, value, onChange }, fieldState }) =>
-            renderControl({
-              ...{ ref, value, onChange },
-              label: t(`documents.fields.${name}`),
-              error: fieldState.error?.message,
-              hint: getHint(name),
-              onFocus: () => setActiveName(name),
-            })
-          }
-        />
-      </View>
+      <Controller
+        {...{ control, name, rules }}
+        render={({ field: { ref, value, onChange }, fieldState }) =>
+          renderControl({
+            ...{ ref, value, onChange },
+            label: t(`documents.fields.${name}`),
+            error: fieldState.error?.message,
+            hint: getHint(name),
+            onFocus: () => setActiveName(name),
+          })
+        }
+      />
+    );
+  }
+
+  function renderTextField(name, inputProps, rules) {
+    const onBlur = () => setActiveName((currentName) => (currentName === name ? null : currentName));
+    return renderField(
+      name,
+      (props) => <TextField {...props} {...inputProps} onBlur={onBlur} returnKeyType="done" />,
+      rules,
     );
   }
 
@@ -81,7 +97,7 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
       )}
       <View style={isNarrow ? styles.column : styles.row}>
         {hasFiles && (
-          <View style={[styles.field, !isNarrow && styles.previewColumn]}>
+          <View style={[styles.preview, !isNarrow && styles.previewColumn]}>
             <ScanPreview
               document={document}
               pageIndex={pageIndex}
@@ -94,14 +110,11 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
           </View>
         )}
         <View style={[styles.column, !isNarrow && styles.fieldColumn]}>
-          {renderField('number', (props) => (
-            <TextField
-              {...props}
-              {...VERBATIM_INPUT}
-              variant={isNarrow ? 'mono' : 'monoSmall'}
-              autoCapitalize="characters"
-            />
-          ))}
+          {renderTextField('number', {
+            ...VERBATIM_INPUT,
+            variant: isNarrow ? 'mono' : 'monoSmall',
+            autoCapitalize: 'characters',
+          })}
           {renderField(
             'issueDate',
             (props) => (
@@ -136,16 +149,16 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
           </View>
         </View>
       </View>
-      {renderField('authority', (props) => (
-        <TextField {...props} {...VERBATIM_INPUT} autoCapitalize="words" />
-      ))}
-      {renderField('holderName', (props) => (
-        <TextField {...props} {...VERBATIM_INPUT} autoCapitalize="words" />
-      ))}
+      {renderTextField('authority', { ...VERBATIM_INPUT, autoCapitalize: 'words' })}
+      {renderTextField('holderName', { ...VERBATIM_INPUT, autoCapitalize: 'words' })}
       {isTitleRequired(document.type) &&
-        renderField('title', (props) => <TextField {...props} returnKeyType="done" />, {
-          validate: (title) => Boolean(title.trim()) || t('documents.form.titleRequired'),
-        })}
+        renderTextField(
+          'title',
+          {},
+          {
+            validate: (title) => Boolean(title.trim()) || t('documents.form.titleRequired'),
+          },
+        )}
     </>
   );
 }
@@ -153,11 +166,11 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
   column: { gap: space.md },
-  field: { gap: 6 },
+  preview: { gap: 6 },
   previewColumn: { flex: 6 },
   fieldColumn: { flex: 7 },
   tallPreview: { aspectRatio: 210 / 297 },
   widePreview: { height: 190 },
-  excerpt: { height: 96 },
+  excerpt: { height: 72 },
   caption: { textAlign: 'center' },
 });

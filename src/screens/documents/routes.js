@@ -11,5 +11,11 @@ export const documentRoutes = [
   { name: 'DocumentUpload', component: DocumentUploadScreen, titleKey: 'documents.upload.title' },
   { name: 'DocumentReview', component: DocumentReviewScreen, titleKey: 'documents.review.title' },
   { name: 'Document', component: DocumentScreen, titleKey: 'documents.detail.title' },
-  { name: 'DocumentScan', component: DocumentScanScreen, titleKey: 'documents.scan.title' },
+  {
+    name: 'DocumentScan',
+    component: DocumentScanScreen,
+    titleKey: 'documents.scan.title',
+    // From iOS 26 a drag anywhere on the screen goes back, which conflicts with panning a zoomed page.
+    options: { fullScreenGestureEnabled: false },
+  },
 ].map((route) => ({ ...route, flag: 'documents' }));

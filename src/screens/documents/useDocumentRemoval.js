@@ -25,7 +25,9 @@ export function useDocumentRemoval(document) {
     });
     if (isConfirmed) {
       await outbox.enqueue(kind === 'archive' ? 'archiveDocument' : 'deleteDocument', { documentId, type, title });
-      navigation.goBack();
+      // The review may have been opened from the document's own screen, which has nothing left to show.
+      const isOpenedFromDocument = navigation.getState().routes.at(-2)?.params?.documentId === documentId;
+      navigation.pop(isOpenedFromDocument ? 2 : 1);
     }
     return isConfirmed;
   });

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useCalendar';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useResource } from '../../hooks/useResource';
-import { findDuplicate, getExtractedValues, isSameName } from '../../lib/documentReview';
+import { findDuplicate, findReviewHints } from '../../lib/documentReview';
 import { getDocumentName } from '../../lib/documents';
-import { getExpiry } from '../../lib/expiry';
 
-const createWarning = (text, icon) => ({ text, icon, tone: 'warning' });
+const HINT_STYLES = {
+  alreadyExpired: { icon: 'time-outline', tone: 'warning' },
+  duplicate: { icon: 'copy-outline', tone: 'warning' },
+  nameDiffers: { icon: 'person-outline', tone: 'warning' },
+  nameMatches: { icon: 'checkmark', tone: 'success' },
+  uncertain: { icon: 'eye-outline', tone: 'warning' },
+};
 
 /** Returns a function from a field's name to its hint, for the review form's current values. */
 export function useReviewHints(document, values) {
@@ -15,26 +20,12 @@ export function useReviewHints(document, values) {
   const today = useToday();
   const documents = useDocuments().data ?? [];
   const profileName = useResource('profile').data?.fullName;
-  const extractedValues = getExtractedValues(document);
   const duplicate = findDuplicate({ number: values.number, document, documents });
-  const isExpired = !values.neverExpires && getExpiry(values.expiryDate, today).state === 'expired';
-  const isNameCompared = Boolean(profileName && values.holderName.trim());
-  const isNameMatching = isNameCompared && isSameName(values.holderName, profileName);
+  const hintKeys = findReviewHints({ document, values, duplicate, profileName, today });
 
-  return (name) => {
-    if (name === 'number' && duplicate) {
-      return createWarning(t('documents.review.duplicate', { name: getDocumentName(duplicate, t) }), 'copy-outline');
-    }
-    if (name === 'holderName' && isNameCompared) {
-      return isNameMatching
-        ? { text: t('documents.review.nameMatches'), icon: 'checkmark', tone: 'success' }
-        : createWarning(t('documents.review.nameDiffers', { name: profileName }), 'person-outline');
-    }
-    if (document.readings?.[name]?.isUncertain && values[name] === extractedValues[name]) {
-      return createWarning(t('documents.review.uncertain'), 'eye-outline');
-    }
-    return name === 'expiryDate' && isExpired
-      ? createWarning(t('documents.review.alreadyExpired'), 'time-outline')
-      : undefined;
+  return (fieldName) => {
+    const key = hintKeys[fieldName];
+    const name = key === 'duplicate' ? getDocumentName(duplicate, t) : profileName;
+    return key && { ...HINT_STYLES[key], text: t(`documents.review.${key}`, { name }) };
   };
 }
