@@ -31,7 +31,7 @@ export function Field({ ref, label, isRequired, action, error, hint, onFocusRequ
       {Boolean(label) && (
         <View style={styles.labelRow}>
           <Text variant="smallStrong" color="secondary" style={styles.flexible}>
-            {isRequired ? `${label} *` : label}
+            {isRequired ? `${label}\u00a0*` : label}
           </Text>
           {action}
         </View>

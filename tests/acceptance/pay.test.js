@@ -129,7 +129,7 @@ test('an allotment shows its pay trail offline', async () => {
   const texts = [
     'USD 2,400.00',
     'Paid',
-    'Paid 25 Oct 2025',
+    '25 Oct 2025',
     'To Dewi Pratama',
     'USD 5.00',
     '1 USD = 16,250 IDR',

@@ -31,6 +31,8 @@ export function FinanceCard({ item }) {
   const { currency, beneficiary, fee, exchangeRate, receivedAmount, receivedCurrency, paidOn } = item;
   const status = normalizeFinanceStatus(item.status);
   const tone = STATUS_TONES.get(status);
+  const paidOnText =
+    paidOn && (status === 'paid' ? formatDate(paidOn) : t('finance.paidOn', { date: formatDate(paidOn) }));
   const trailRows = [
     fee && { label: t('finance.fee'), text: formatMoney(fee, currency) },
     exchangeRate && { label: t('payslips.exchangeRate'), text: formatRate(exchangeRate, currency, receivedCurrency) },
@@ -47,7 +49,7 @@ export function FinanceCard({ item }) {
       <View style={styles.summary}>
         <View style={styles.top}>
           <Text variant="overline" color="muted">
-            {paidOn ? t('finance.paidOn', { date: formatDate(paidOn) }) : t(`finance.kinds.${getFinanceKind(item)}`)}
+            {paidOnText || t(`finance.kinds.${getFinanceKind(item)}`)}
           </Text>
           <Chip label={tone ? t(`finance.status.${status}`) : status} tone={tone} />
         </View>

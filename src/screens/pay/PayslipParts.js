@@ -1,27 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePayFormatters } from '../../hooks/usePay';
-import { space } from '../../theme';
+import { space, typography } from '../../theme';
 
-const MAX_DISPLAY_LENGTH = 12;
+const AMOUNT_VARIANTS = ['display', 'title', 'subtitle', 'bodyStrong'];
+const DIGIT_WIDTH_EM = 0.6;
 
-/** totals is { earnings, deductions, net }. A long amount is set smaller, so that it stays on one line. */
+/** Returns the largest variant in which text fits on one line of a card: a wrapped amount is easily misread. */
+function useAmountVariant(text) {
+  const { width, fontScale } = useWindowDimensions();
+  const maxFontSize = (width - 4 * space.lg) / (text.length * DIGIT_WIDTH_EM * fontScale);
+  return AMOUNT_VARIANTS.find((variant) => typography[variant].fontSize <= maxFontSize) ?? 'smallStrong';
+}
+
+/** totals is { earnings, deductions, net }. */
 export function NetPayCard({ overline, subtitle, totals, vesselName }) {
   const { t } = useTranslation();
   const { formatAmount } = usePayFormatters();
-  const longVariant = useIsNarrow() ? 'subtitle' : 'title';
   const netText = formatAmount(totals.net);
+  const titleVariant = useAmountVariant(netText);
 
   return (
     <HeroCard
       overline={overline}
       title={netText}
-      titleVariant={netText.length > MAX_DISPLAY_LENGTH ? longVariant : 'display'}
+      titleVariant={titleVariant}
       subtitle={subtitle}
       facts={[
         { label: t('payslips.earnings'), value: formatAmount(totals.earnings) },

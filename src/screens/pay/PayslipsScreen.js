@@ -14,12 +14,14 @@ const MAX_TRAILING_LENGTH = 14;
 function PayslipRow({ payslip, onPress }) {
   const { formatMoney, formatPeriod } = usePayFormatters();
   const netText = formatMoney(payslip.net, payslip.currency);
-  const isStacked = useIsNarrow() || netText.length > MAX_TRAILING_LENGTH;
+  const isNarrow = useIsNarrow();
+  const isAmountLong = netText.length > MAX_TRAILING_LENGTH;
+  const isStacked = isNarrow || isAmountLong;
   const net = <Text variant="monoSmall">{netText}</Text>;
 
   return (
     <Row
-      icon="receipt-outline"
+      icon={isNarrow && isAmountLong ? undefined : 'receipt-outline'}
       title={formatPeriod(payslip.period)}
       subtitle={payslip.vesselName}
       trailing={isStacked ? undefined : net}

@@ -76,7 +76,7 @@ export function SignatureField({ formId, fieldKey, value, onChange, isReadOnly, 
       ) : (
         <Touchable label={`${label}, ${emptyText}`} isDisabled={isReadOnly} onPress={openModal} style={boxStyle}>
           <Icon name="pencil-outline" size={24} color={isReadOnly ? 'muted' : 'accent'} />
-          <Text variant="bodyStrong" color={isReadOnly ? 'muted' : 'accent'}>
+          <Text variant="bodyStrong" color={isReadOnly ? 'muted' : 'accent'} style={styles.centered}>
             {emptyText}
           </Text>
         </Touchable>
