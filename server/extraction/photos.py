@@ -89,8 +89,16 @@ def find_mrz_quad(image: NDArray, quads: list[NDArray], deadline: float) -> NDAr
         # OCR miscounts a run of fillers, so compare the other characters.
         start_length, end_length = (len(sample.replace("<", "")) for sample in samples)
         if any("<<<" in sample for sample in samples) and abs(start_length - end_length) >= MIN_LENGTH_DIFFERENCE:
-            return quad if start_length > end_length else straightening.flip_quad(quad)
+            return correct_inversion(image, quad if start_length > end_length else straightening.flip_quad(quad))
     return None
+
+
+def correct_inversion(image: NDArray, quad: NDArray) -> NDArray:
+    """Turn quad over if that clearly gives more fillers. Inverted, they are read as > or as letters."""
+    flipped = straightening.flip_quad(quad)
+    lines = (recognize_line(image, candidate) for candidate in (quad, flipped))
+    count, flipped_count = (line.text.count("<") if line else 0 for line in lines)
+    return flipped if flipped_count > 2 * count + 1 else quad
 
 
 def read_mrz_sample(image: NDArray, quad: NDArray) -> str:
@@ -121,7 +129,7 @@ def locate_text(image: NDArray, lines: list[NDArray], quads: list[NDArray]) -> t
         lines = [straightening.flip_quad(quad) for quad in lines]
     matrix = straightening.calculate_straightening(lines)
     # The survey misses much of a document that is small in the photo, so look well around what it found.
-    min_side = (0.8 if len(lines) < SPARSE_LINE_COUNT else 0.5) * max(image.shape)
+    min_side = (0.7 if len(lines) < SPARSE_LINE_COUNT else 0.5) * max(image.shape)
     return matrix, add_margin(straightening.calculate_bounds(quads, matrix), min_side)
 
 
