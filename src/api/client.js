@@ -117,7 +117,5 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onReachabili
     request,
     get: (url, config) => requestData({ method: 'GET', url, ...config }),
     send: (method, url, data, config) => requestData({ method, url, data, ...config }),
-    /** For native views that load a private file themselves. */
-    getFileSource: async (url) => ({ uri: baseUrl + url, headers: await getAuthorizationHeaders() }),
   };
 }
