@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAction } from '../hooks/useAction';
 import { useTheme } from '../theme';
@@ -19,12 +20,18 @@ export function FailureScreen({ title, message, onRetry }) {
   return (
     <ScreenFrame>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <EmptyState
-        icon="alert-circle-outline"
-        title={title}
-        message={message}
-        action={<Button icon="refresh" label={t('common.tryAgain')} isPending={retry.isPending} onPress={retry.run} />}
-      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={title}
+          message={message}
+          action={
+            <Button icon="refresh" label={t('common.tryAgain')} isPending={retry.isPending} onPress={retry.run} />
+          }
+        />
+      </ScrollView>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -60,8 +60,8 @@ export function TabNavigator() {
   return (
     <IsTabContext value={true}>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        {tabRoutes.map(({ name, component, titleKey, tabIcon }) => (
-          <Tab.Screen key={name} name={name} component={component} options={{ title: t(titleKey), tabIcon }} />
+        {tabRoutes.map(({ name, component, titleKey, tabIcon, tabLabelKey = titleKey }) => (
+          <Tab.Screen key={name} name={name} component={component} options={{ title: t(tabLabelKey), tabIcon }} />
         ))}
       </Tab.Navigator>
     </IsTabContext>

@@ -12,7 +12,10 @@ import { taskRoutes } from '../screens/tasks/routes';
 import { vacancyRoutes } from '../screens/vacancies/routes';
 import { voyageRoutes } from '../screens/voyage/routes';
 
-/** Each is { name, component, titleKey, flag?, tabIcon?, options? }: the filled Ionicons name, and stack options. */
+/**
+ * Each is { name, component, titleKey, flag?, tabIcon?, tabLabelKey?, options? }. tabIcon is the filled Ionicons name,
+ * tabLabelKey replaces a title that is too long for a tab, and options are stack options.
+ */
 const ROUTES = [
   ...documentRoutes,
   ...healthRoutes,
