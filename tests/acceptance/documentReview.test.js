@@ -105,6 +105,14 @@ test('a number that the user already has is pointed out', async () => {
   expect(await screen.findByText('You already have this number: Passport')).toBeOnTheScreen();
 });
 
+test('focusing a field below the preview shows its part of the page in the footer', async () => {
+  await openCertificateReview();
+
+  fireEvent(screen.getByLabelText('Holder name'), 'focus');
+
+  await waitFor(() => expect(screen.getAllByRole('button', { name: 'Enlarge the page' })).toHaveLength(2));
+});
+
 test('typing in the review survives a restart', async () => {
   const { app, documentId } = await openCertificateReview();
   fireEvent(screen.getByLabelText('Issuing authority'), 'focus');

@@ -71,6 +71,7 @@ const scenes = [
   {
     name: 'review-zoomed',
     email,
+    height: 880,
     async run(tools) {
       await openReview(tools);
       await tools.fill('documents.fields.number', 'X0482917');

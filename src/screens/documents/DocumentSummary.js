@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   headingText: { flex: 1, alignItems: 'flex-start', gap: space.xs },
   name: { alignSelf: 'stretch' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  fact: { flexGrow: 1, flexBasis: '45%' },
+  fact: { minWidth: '47%', maxWidth: '100%' },
   wideFact: { width: '100%' },
 });

@@ -10,7 +10,6 @@ import { TextField } from '../../components/TextField';
 import { useToday } from '../../hooks/useCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useIsScanStored } from '../../hooks/useScans';
 import { isPdf } from '../../lib/documentFiles';
 import { findDateErrors, REVIEW_FIELD_NAMES } from '../../lib/documentReview';
 import { isTitleRequired } from '../../lib/documents';
@@ -20,6 +19,8 @@ import { useReviewHints } from './useReviewHints';
 
 const FIELDS_BELOW_PREVIEW = ['authority', 'holderName'];
 const VERBATIM_INPUT = { autoCorrect: false, autoComplete: 'off' };
+// A long value wraps, so that all of it can be compared with the page.
+const NAME_INPUT = { ...VERBATIM_INPUT, autoCapitalize: 'words', isGrowing: true, submitBehavior: 'blurAndSubmit' };
 
 /**
  * The part of the page where the active field was read, if the keyboard pushes the preview out of sight of that field.
@@ -27,13 +28,20 @@ const VERBATIM_INPUT = { autoCorrect: false, autoComplete: 'off' };
  */
 export function ReviewExcerpt({ document, activeName }) {
   const isNarrow = useIsNarrow();
-  const isStored = useIsScanStored(document);
   const region = document.readings?.[activeName]?.region;
 
-  if (!region || !isStored || !(isNarrow || FIELDS_BELOW_PREVIEW.includes(activeName))) {
+  if (!region || !(isNarrow || FIELDS_BELOW_PREVIEW.includes(activeName))) {
     return null;
   }
-  return <ScanPreview document={document} pageIndex={region.pageIndex} region={region} style={styles.excerpt} />;
+  return (
+    <ScanPreview
+      document={document}
+      pageIndex={region.pageIndex}
+      region={region}
+      hasPlaceholder={false}
+      style={styles.excerpt}
+    />
+  );
 }
 
 /** The fields beside the page, which zooms to where the value of the field activeName was read. */
@@ -149,8 +157,8 @@ export function ReviewForm({ document, form: { control, trigger, getFieldState }
           </View>
         </View>
       </View>
-      {renderTextField('authority', { ...VERBATIM_INPUT, autoCapitalize: 'words' })}
-      {renderTextField('holderName', { ...VERBATIM_INPUT, autoCapitalize: 'words' })}
+      {renderTextField('authority', NAME_INPUT)}
+      {renderTextField('holderName', NAME_INPUT)}
       {isTitleRequired(document.type) &&
         renderTextField(
           'title',

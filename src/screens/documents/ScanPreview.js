@@ -10,12 +10,15 @@ import { PageView } from './PageView';
 import { ScanPlaceholder } from './ScanPlaceholder';
 
 /** A page of a document that has files, zoomed to region if there is one. Pressing it opens the scan. */
-export function ScanPreview({ document, pageIndex = 0, region, style }) {
+export function ScanPreview({ document, pageIndex = 0, region, hasPlaceholder = true, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const file = useScanFile(document, isPdf(document) ? 0 : pageIndex);
 
+  if (!file.path && !hasPlaceholder) {
+    return null;
+  }
   return (
     <View style={[styles.frame, style]}>
       {file.path ? (

@@ -8,6 +8,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useSentBytes } from '../../hooks/useOutbox';
 import { describeContent, sumSizeBytes } from '../../lib/documentFiles';
 import { getDocumentIcon } from '../../lib/documents';
+import { getAcknowledgedBytes } from '../../offline/outboxItems';
 
 const STATUS_TONES = { sending: 'info', paused: 'warning', refused: 'danger' };
 
@@ -16,7 +17,7 @@ export function useUploadProgress(item) {
   const sentBytes = useSentBytes(item.id);
   return {
     status: item.status === 'waiting' && sentBytes !== undefined ? 'sending' : item.status,
-    fraction: Math.min(1, (sentBytes ?? item.checkpoint?.sentBytes ?? 0) / sumSizeBytes(item.attachments)),
+    fraction: Math.min(1, (sentBytes ?? getAcknowledgedBytes(item)) / sumSizeBytes(item.attachments)),
   };
 }
 
