@@ -1,4 +1,4 @@
-const { buildAssignment, buildCompletedAssignment, createCrewScene } = require('../crewScene');
+const { buildAssignment, buildCompletedAssignment, createCrewScene, getDateFromToday } = require('../crewScene');
 
 const email = 'rizky@example.com';
 
@@ -8,7 +8,14 @@ const scenes = [
   { name: 'new-user', email: 'budi@example.com' },
   { name: 'applicant', email: 'applicant@example.com' },
   { name: 'pending', email: 'pending@example.com' },
-  createCrewScene({ name: 'travel-home', screenName: 'Home', records: { assignments: [buildCompletedAssignment()] } }),
+  createCrewScene({
+    name: 'travel-home',
+    screenName: 'Home',
+    records: {
+      assignments: [buildCompletedAssignment()],
+      documents: [{ type: 'passport', extracted: { number: 'X0482917', expiryDate: getDateFromToday(1600) } }],
+    },
+  }),
   createCrewScene({
     name: 'long-names',
     screenName: 'Home',

@@ -7,7 +7,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 // Every user holds the flags of these screens.
 const STEPS = [
-  { name: 'document', icon: 'document-attach-outline', screen: 'AddDocument' },
+  { name: 'document', icon: 'document-attach-outline', screen: 'AddDocument', params: { type: 'passport' } },
   { name: 'profile', icon: 'person-outline', screen: 'Profile' },
   { name: 'vacancies', icon: 'briefcase-outline', screen: 'Vacancies' },
 ];
@@ -18,13 +18,13 @@ export function FirstSteps() {
   return (
     <Section title={t('home.firstSteps')}>
       <RowGroup>
-        {STEPS.map(({ name, icon, screen }) => (
+        {STEPS.map(({ name, icon, screen, params }) => (
           <Row
             key={name}
             icon={icon}
             title={t(`home.steps.${name}.title`)}
             subtitle={t(`home.steps.${name}.help`)}
-            onPress={() => openScreen(screen)}
+            onPress={() => openScreen(screen, params)}
           />
         ))}
       </RowGroup>
