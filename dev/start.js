@@ -69,13 +69,13 @@ async function main() {
 
   const describeServerProcess = (name, command) => ({
     name,
-    command: `"${PYTHON_PATH}" -m ${command}`,
+    command: `${path.relative(SERVER_DIRECTORY, PYTHON_PATH)} -m ${command}`,
     cwd: SERVER_DIRECTORY,
     env: serverEnvironment,
   });
   const describeExpoProcess = (name, args, apiHost) => ({
     name,
-    command: `npx expo start --offline ${args}`,
+    command: `npx expo start ${args} --offline`,
     cwd: ROOT_DIRECTORY,
     env: { EXPO_PUBLIC_API_URL: `http://${apiHost}:${PORTS.API_PORT}`, EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
   });
