@@ -14,7 +14,7 @@ from extraction.ocr import detect_quads, recognize_line
 from extraction.words import read_line
 
 MAX_SOURCE_SIDE = 3000
-SURVEY_SIDE = 800
+COARSE_DETECTION_SIDE = 800
 ORIENTATION_SAMPLE_COUNT = 6
 SAMPLE_ASPECT_RATIO = 7
 MIN_MRZ_ASPECT_RATIO = 11
@@ -40,7 +40,7 @@ def load_image(path: Path) -> Image.Image:
 def read_photo(*, photo: Image.Image, page_index: int, document_type: str, deadline: float) -> Page:
     """Return the lines that were recognised before deadline, a time.monotonic value."""
     image = np.ascontiguousarray(np.asarray(photo.convert("RGB"))[:, :, ::-1])
-    quads = detect_quads(image, SURVEY_SIDE)
+    quads = detect_quads(image, COARSE_DETECTION_SIDE)
     mrz_quad = find_mrz_quad(image, quads, deadline) if document_type in EXTENTS_AROUND_MRZ else None
     image_side = MAX_IMAGE_SIDE
     if mrz_quad is not None:
@@ -128,7 +128,7 @@ def locate_text(image: NDArray, lines: list[NDArray], quads: list[NDArray]) -> t
     if is_upside_down(image, [cut_sample(quad, 0.8) for quad in lines[::step][:ORIENTATION_SAMPLE_COUNT]]):
         lines = [straightening.flip_quad(quad) for quad in lines]
     matrix = straightening.calculate_straightening(lines)
-    # The survey misses much of a document that is small in the photo, so look well around what it found.
+    # The coarse detection misses much of a document that is small in the photo, so look well around what it found.
     min_side = (0.7 if len(lines) < SPARSE_LINE_COUNT else 0.5) * max(image.shape)
     return matrix, add_margin(straightening.calculate_bounds(quads, matrix), min_side)
 

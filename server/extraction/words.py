@@ -124,11 +124,11 @@ def read_run(image: NDArray, quad: NDArray, run: list[tuple[NDArray, Block | Non
     height, center_y = measure_quad(quad)[1], float(quad[:, 1].mean())
     placeholder = Glyph(UNREADABLE, Box(float(ink[0]), center_y - height / 2, float(ink[-1]), center_y + height / 2), 1)
     words = [word for _, word in run if word]
-    doubted_words = [
+    low_confidence_words = [
         Block(tuple(replace(glyph, confidence=MIN_WORD_CONFIDENCE * glyph.confidence) for glyph in word.glyphs))
         for word in words
     ]
-    return doubted_words or [Block((placeholder,))]
+    return low_confidence_words or [Block((placeholder,))]
 
 
 def join_parts(line: Block, part: Block) -> Block:

@@ -24,9 +24,9 @@ def select_authority(
 ) -> ExtractedField | None:
     if document_type in TRAVEL_DOCUMENT_TYPES:
         data_pages = [page for page in pages if page.mrz] or pages
-        candidates = [found for page in data_pages for found in find_labelled(page, TRAVEL_LABEL_WEIGHTS)]
+        candidates = [found for page in data_pages for found in find_labelled_authorities(page, TRAVEL_LABEL_WEIGHTS)]
         if not candidates and document_type == "passport":
-            candidates = [found for page in data_pages for found in find_beside_dates(page, holder_name)]
+            candidates = [found for page in data_pages for found in find_authority_beside_dates(page, holder_name)]
             candidates += [found for page in data_pages for found in find_passport_issuers(page)]
         if candidates or document_type == "passport":
             return select_candidate(candidates)
@@ -36,7 +36,7 @@ def select_authority(
         weights["issued_by"] = 0.6
     if document_type == "seaman_book":
         weights["authority_place"] = 0.45
-    candidates = [found for page in pages for found in find_labelled(page, weights)]
+    candidates = [found for page in pages for found in find_labelled_authorities(page, weights)]
     return select_candidate(candidates + [found for page in pages for found in find_organisations(page, document_type)])
 
 
@@ -48,7 +48,7 @@ def format_authority(text: str) -> str:
     return re.sub(r"(?<=\w{4})\.$", "", text).strip(" ,;-")
 
 
-def find_labelled(page: PageContent, weights: dict[str, float]) -> Iterator[Candidate]:
+def find_labelled_authorities(page: PageContent, weights: dict[str, float]) -> Iterator[Candidate]:
     for link in page.get_links(*weights):
         value = link.value
         has_translation = " / " in value.text
@@ -88,7 +88,7 @@ def find_passport_issuers(page: PageContent) -> Iterator[Candidate]:
             yield Candidate(format_authority(text), phrase, 0.75)
 
 
-def find_beside_dates(page: PageContent, holder_name: ExtractedField | None) -> Iterator[Candidate]:
+def find_authority_beside_dates(page: PageContent, holder_name: ExtractedField | None) -> Iterator[Candidate]:
     """On a passport with unreadable labels, the authority is the only text in capitals level with the last dates."""
     if page.mrz is None or len(page.dates) < 2:
         return

@@ -14,7 +14,7 @@ MIN_OCR_CONFIDENCE = 0.68
 MIN_WEIGHT = 0.4
 UNCERTAIN_CONFIDENCE = 0.6
 VERIFIED_CONFIDENCE = 0.99
-RIVAL_MARGIN = 0.04
+AMBIGUITY_MARGIN = 0.04
 
 
 @dataclass(frozen=True)
@@ -46,7 +46,7 @@ def build_field(value: str, span: Span, confidence: float) -> ExtractedField:
 
 
 def select_candidate(candidates: Iterable[Candidate]) -> ExtractedField | None:
-    """Return the best candidate. Repeats of a value support it, and a close rival makes it uncertain."""
+    """Return the best candidate. Repeats of a value support it, and a close second score makes it uncertain."""
     groups: dict[str, list[Candidate]] = {}
     for candidate in candidates:
         if candidate.weight >= MIN_WEIGHT:
@@ -57,8 +57,8 @@ def select_candidate(candidates: Iterable[Candidate]) -> ExtractedField | None:
     best = max(ranking[0], key=lambda candidate: candidate.confidence)
     if len(ranking[0]) == 1 and best.ocr_confidence < MIN_OCR_CONFIDENCE:
         return None
-    has_rival = len(ranking) > 1 and score_group(ranking[0]) - score_group(ranking[1]) < RIVAL_MARGIN
-    return build_field(best.value, best.span, min(best.confidence, UNCERTAIN_CONFIDENCE if has_rival else 1))
+    is_ambiguous = len(ranking) > 1 and score_group(ranking[0]) - score_group(ranking[1]) < AMBIGUITY_MARGIN
+    return build_field(best.value, best.span, min(best.confidence, UNCERTAIN_CONFIDENCE if is_ambiguous else 1))
 
 
 def score_group(group: list[Candidate]) -> float:

@@ -36,7 +36,7 @@ def calculate_subject_penalty(page: PageContent, span: Span, document_type: str)
         # The STCW wording of an endorsement cites the certificate, and ends with its own "until".
         if link and link.label.kind == "range_end" and subject == "certificate":
             return SAME_SECTION_PENALTY
-        # "Passport valid until" and "Passport No. C123 issued on" name the subject of the date outright.
+        # "Passport valid until" and "Passport No. C123 issued on" name the subject of the date explicitly.
         block = Span(anchor.page, anchor.block, 0, len(anchor.block.text))
         masked_text = mask_text(block, [*page.dates, *(label.span for label in page.labels)])
         words_between = re.findall(r"\b[A-Za-z]{3,}\b", masked_text[clause_start + end : anchor.start])

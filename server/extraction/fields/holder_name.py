@@ -24,6 +24,8 @@ from extraction.vocabulary import compile_word_list, contains_word
 MIN_WRAPPED_LENGTH = 16
 # How far below a cue such as "certify that" the name can be, in line heights.
 MAX_CUE_DISTANCE = 5
+# A slash between two scripts, and not the one in an abbreviation such as C/E or S/O.
+SCRIPT_SEPARATOR = re.compile(r"(?:(?<!\b[A-Z\d])/|/(?![A-Z]{1,2}\b))\s*")
 
 
 def select_holder_name(pages: Sequence[PageContent], zone: MrzZone | None, document_type: str) -> ExtractedField | None:
@@ -43,8 +45,8 @@ def select_holder_name(pages: Sequence[PageContent], zone: MrzZone | None, docum
 
 def find_latin_name(page: PageContent, value: Span) -> Span | None:
     """Return the name in value. A name in two scripts has the Latin form after a slash or on the next line."""
-    start = value.text.rfind("/") + 1 if not contains_word(value.text, "names", "honorifics") else 0
-    start += len(value.text[start:]) - len(value.text[start:].lstrip())
+    has_honorific = contains_word(value.text, "names", "honorifics")
+    start = 0 if has_honorific else max((slash.end() for slash in SCRIPT_SEPARATOR.finditer(value.text)), default=0)
     name = cut_name(value.slice_text(start, len(value.text)))
     is_latin_mixed_case = is_latin(value.text) and sum(map(str.islower, value.text)) > 2
     if (is_latin_mixed_case and value.confidence > 0.9) or (name and measure_latin_legibility(name) >= 0.93):
@@ -137,8 +139,10 @@ def cut_at_paragraph_end(name: Span) -> Span:
 
 def find_capitals_in_prose(page: PageContent) -> Iterator[Span]:
     """Yield a name in capitals inside a sentence, as in "granted by Ukraine to IRYNA MOROZ, is recognised"."""
+    honorific_pattern = compile_word_list("names", "honorifics").pattern
+    pattern = rf"\b(?:[Tt]o|that|Dear)\s(?i:{honorific_pattern}\.? )?([A-Z]{{2}}\S*(?:\s[A-Z]{{2}}\S*)+)"
     for block in page.blocks:
-        for match in re.finditer(r"\b(?:to|that)\s([A-Z]{2}\S*(?:\s[A-Z]{2}\S*)+)", block.text):
+        for match in re.finditer(pattern, block.text):
             if name := cut_name(block.slice_text(*match.span(1))):
                 yield name
 

@@ -2,6 +2,8 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise, permutations
 
 from rapidfuzz.distance import Levenshtein
 
@@ -16,6 +18,9 @@ from extraction.text import compact_text
 # The MRZ spells Ä, Å, Ö and Ü as AE, AA, OE and UE.
 TRANSLITERATED_VOWEL = r"([AOU])[AE]"
 MIN_MRZ_LETTER_CONFIDENCE = 0.65
+MIN_SPLIT_CONFIDENCE = 0.9
+# A shorter part is more often a space that OCR added to the printed name.
+MIN_SPLIT_LENGTH = 3
 
 
 def verify_mrz_name(pages: Sequence[PageContent], name: MrzName, span: Span) -> ExtractedField | None:
@@ -27,6 +32,7 @@ def verify_mrz_name(pages: Sequence[PageContent], name: MrzName, span: Span) -> 
         for match in re.finditer(r"[^\W\d_]+", block.text)
     ]
     printed_text = " ".join(compact_text(block.text) for page in pages for block in page.blocks).upper()
+    name = restore_fillers(pages, name)
     last_word = (name.given_names or name.surnames)[-1]
     words, confidences = [], []
     for word in name.given_names + name.surnames:
@@ -49,6 +55,33 @@ def verify_mrz_name(pages: Sequence[PageContent], name: MrzName, span: Span) -> 
             words.append(word)
             confidences.append(min(0.85 * word_span.confidence, UNCERTAIN_CONFIDENCE if is_cut else 1))
     return build_field(" ".join(words), span, min(confidences)) if words else None
+
+
+def restore_fillers(pages: Sequence[PageContent], name: MrzName) -> MrzName:
+    """Split the words between which OCR dropped the fillers, as the printed name shows."""
+    phrases = [
+        [compact_text(word).upper() for word in phrase.text.split()]
+        for page in pages
+        for phrase in page.phrases
+        if phrase.confidence >= MIN_SPLIT_CONFIDENCE
+    ]
+    if not name.given_names:
+        letters = "".join(name.surnames)
+        parts = [
+            words for words in phrases if all(word and any(word in part for part in name.surnames) for word in words)
+        ]
+        for surnames, given_names in permutations(parts, 2):
+            # With no more words than the MRZ has, the two phrases can be the lines of one wrapped name.
+            if "".join(surnames + given_names) == letters and len(surnames + given_names) > len(name.surnames):
+                return replace(name, surnames=surnames, given_names=given_names)
+    splits = {
+        "".join(pair): pair for words in phrases for pair in pairwise(words) if min(map(len, pair)) >= MIN_SPLIT_LENGTH
+    }
+    return replace(
+        name,
+        surnames=[part for word in name.surnames for part in splits.get(word, [word])],
+        given_names=[part for word in name.given_names for part in splits.get(word, [word])],
+    )
 
 
 def correct_mrz_word(word: str, word_span: Span, printed_words: list[Span], is_cut: bool) -> str | None:

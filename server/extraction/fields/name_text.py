@@ -7,6 +7,8 @@ from extraction.text import collapse_whitespace, compact_text, fold_text, is_lat
 from extraction.vocabulary import compile_word_list, contains_word, load_vocabulary
 
 NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?,?")
+# A rank before a name, such as C/E or 2/O.
+RANK_PATTERN = r"[a-z\d]/[a-z]{1,2}\.? "
 MAX_WORD_COUNT = 7
 MIN_LEGIBLE_CONFIDENCE = 0.8
 TO_CAPITALS = str.maketrans("01il", "OIII")
@@ -20,8 +22,9 @@ def repair_capitals(text: str) -> str:
 def cut_name(span: Span) -> Span | None:
     """Return the name with which span starts, or None."""
     text = repair_capitals(span.text)
-    honorifics = re.match(rf"(?:{compile_word_list('names', 'honorifics').pattern}[\s./]*)*", fold_text(text))
-    start = end = honorifics.end() if honorifics else 0
+    honorific_pattern = compile_word_list("names", "honorifics").pattern
+    prefix = re.match(rf"(?:{honorific_pattern}[\s./]*|{RANK_PATTERN})*", fold_text(text))
+    start = end = prefix.end() if prefix else 0
     particles = load_vocabulary("names")["particles"]
     is_in_capitals = text[start : start + 2].isupper()
     for index, token in enumerate(re.finditer(r"[^\s,;]+,?|;", text[start:])):

@@ -59,7 +59,11 @@ def clean_number(text: str) -> str:
 
 def find_labelled_numbers(pages: Sequence[PageContent], weights: dict[str, float]) -> Iterator[Candidate]:
     for page in pages:
+        specific_numbers = {link.value.text for link in page.links if link.label.kind != "bare_number"}
         for link in page.get_links(*weights):
+            # A bilingual sentence cites a number twice, and only one of its labels may be in the vocabulary.
+            if link.label.kind == "bare_number" and link.label.is_embedded and link.value.text in specific_numbers:
+                continue
             weight = weigh_link(link, weights[link.label.kind])
             # After a word that is not a title, as in "Approval No.", it is the number of something else.
             last_word = link.label.span.preceding_text[-20:].rstrip(" .").rpartition(" ")[2]

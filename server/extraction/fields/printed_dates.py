@@ -76,7 +76,7 @@ def get_role(page: PageContent, span: Span) -> tuple[str, float]:
     if has_place and (link is None or (link.cost > 1.5 and link.label.kind != "birth_date")):
         return PLACE_AND_DATE, 1
     if link is None:
-        return UNLABELLED, 1
+        return ("issue_place" if is_in_issue_statement(page, span) else UNLABELLED), 1
     # In "conducted at Manila from 3 May until 7 May", the verb tells what the dates are of.
     if link.label.kind in ("range_start", "range_end", "bare_date", "validity"):
         clause_start = get_clause_start(span)
@@ -91,6 +91,17 @@ def get_role(page: PageContent, span: Span) -> tuple[str, float]:
             if kind in ("other_date", "extended_date") or (kind == "birth_date" and link.label.kind == "bare_date"):
                 return kind, 1
     return link.label.kind, weigh_link(link, 1)
+
+
+def is_in_issue_statement(page: PageContent, span: Span) -> bool:
+    """Whether span is the date of a sentence that starts like "Issued by the Port Authority on"."""
+    return any(
+        label.kind in ("issued_by", "authority_place")
+        and label.span.block is span.block
+        and not label.is_embedded
+        and re.fullmatch(r"[^\d.]+\son\s", span.block.text[label.span.end : span.start])
+        for label in page.labels
+    )
 
 
 def assign_range_roles(dates: list[PrintedDate]) -> list[PrintedDate]:

@@ -111,8 +111,11 @@ def select_issue(dates: list[PrintedDate], expiry: ExtractedField | None, docume
         if found.role == "examination_date" and document_type != "medical":
             weight = 0
         is_supported = expiry_date is not None and is_anniversary(found.value, expiry_date)
+        # A visa is often issued before its validity starts, so any other plausible date ranks above "from".
+        if document_type == "visa" and found.role == "range_start":
+            weight = 0.55
         # The labels of a passport are tiny and often unreadable, but it has only three dates.
-        if is_travel_document and expiry_date and found.role not in ("other_date", "birth_date"):
+        elif is_travel_document and expiry_date and found.role not in ("other_date", "birth_date"):
             is_plausible = (expiry_date - found.value).days <= MAX_VALIDITY_DAYS
             weight = max(weight, 0.85 if is_supported else 0.65) if is_plausible else 0
         elif found.role == UNLABELLED and is_supported:
@@ -140,10 +143,9 @@ def select_extension(
         )
         return found.role == "extended_date" or (is_below_heading and found.role in EXPIRY_WEIGHTS)
 
+    expiry_date = date.fromisoformat(expiry.value) if expiry else date.min
     extensions = [
-        found
-        for found in dates
-        if is_extension(found) and found.weight >= MIN_WEIGHT and found.value.isoformat() > get_value(expiry)
+        found for found in dates if is_extension(found) and found.weight >= MIN_WEIGHT and found.value > expiry_date
     ]
     latest = max(extensions, key=lambda found: found.value, default=None)
     if latest is None:
@@ -151,10 +153,6 @@ def select_extension(
     is_legible = latest.ocr_confidence >= MIN_OCR_CONFIDENCE
     confidence = 0.95 * latest.weight * latest.ocr_confidence if is_legible else UNCERTAIN_CONFIDENCE
     return build_field(latest.value.isoformat(), latest.span, confidence)
-
-
-def get_value(field: ExtractedField | None) -> str:
-    return field.value if field else ""
 
 
 def select_anniversary(dates: list[PrintedDate], issue: ExtractedField | None) -> ExtractedField | None:

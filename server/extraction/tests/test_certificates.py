@@ -121,6 +121,13 @@ def test_serial_number_of_the_blank_form_is_not_the_number():
         (["This is to certify that Mr. Anil Nair Date of Birth 14 May 1991"], "Anil Nair"),
         (["Surname\tVAN DIJK", "Given names\tJAN", "Doctor's name:\tIngrid Solheim"], "JAN VAN DIJK"),
         (["Name\tBUD1 SANT0SO"], "BUDI SANTOSO"),
+        (["Name\tC/E PAOLO R. ABAD"], "PAOLO R. ABAD"),
+        (["Name\tMOHAN LAL S/O HARI LAL"], "MOHAN LAL"),
+        (["Name\tRAVI A/L KUMARAN"], "RAVI A/L KUMARAN"),
+        (["Name\tІРИНА МОРОЗ/IRYNA MOROZ"], "IRYNA MOROZ"),
+        (["Holder's name in full", "RINA KUSUMA"], "RINA KUSUMA"),
+        (["Dear RINA KUSUMA,"], "RINA KUSUMA"),
+        (["To Smt. LATA MENON"], "LATA MENON"),
     ],
 )
 def test_holder_name_is_latin_with_given_names_first(rows, expected):
@@ -137,3 +144,33 @@ def test_training_provider_is_not_the_authority():
     rows = ["Maritime Industry Authority (MARINA)", "", "Provider\tIsla Verde Training Center"]
 
     assert select_from_rows("stcw_basic", rows).authority.value == "Maritime Industry Authority"
+
+
+def test_number_cited_in_two_languages_is_not_the_endorsement_number():
+    rows = ["№ 55120/2020", "", "Видано диплом № 31877/2015", "", "Recognises certificate No. 31877/2015"]
+
+    assert select_from_rows("coe", rows).number.value == "55120/2020"
+
+
+def test_our_reference_is_the_number():
+    assert select_from_rows("other", ["Our reference: GM-20-5531"]).number.value == "GM-20-5531"
+
+
+@pytest.mark.parametrize("citation", ["Licence of the regional health board No. 88120", "Decree No. 412"])
+def test_date_of_the_issuers_licence_or_of_a_decree_is_not_the_issue_date(citation):
+    rows = [f"{citation} dated 20 May 2016", "", "Date of examination\t5 March 2024"]
+
+    assert select_from_rows("medical", rows).issue_date.value == "2024-03-05"
+
+
+@pytest.mark.parametrize("statement", ["Issued by the Port Authority", "Issued in Cebu", "Given in Cebu"])
+def test_statement_of_issue_gives_the_issue_date(statement):
+    assert select_from_rows("coc", [f"{statement} on 5 March 2024"]).issue_date.value == "2024-03-05"
+
+
+def test_date_on_which_a_cited_certificate_was_issued_is_not_the_issue_date():
+    assert select_from_rows("coe", ["Recognises a diploma issued by Poland on 5 March 2019"]).issue_date is None
+
+
+def test_date_on_which_revalidation_is_due_is_the_expiry():
+    assert select_from_rows("coc", ["Date of revalidation due\t4 March 2029"]).expiry_date.value == "2029-03-04"

@@ -1,5 +1,7 @@
 from datetime import date
 
+import pytest
+
 from extraction.tests.builders import build_mrz_rows, get_values, select_from_rows
 
 PASSPORT_MRZ = build_mrz_rows("P<IDNKUSUMA<<RINA", "C1234567")
@@ -70,3 +72,22 @@ def test_passport_page_uploaded_with_a_visa_is_ignored():
     visa_mrz = build_mrz_rows("VNUSAKUSUMA<<RINA", "C1234567", expiry_date=date(2026, 1, 20))
 
     assert select_from_rows("visa", PASSPORT_MRZ, visa_mrz).expiry_date.value == "2026-01-20"
+
+
+@pytest.mark.parametrize("name_line", ["P<IDNKUSUMARINADEWI", "P<IDNKUSUMA<<RINADEWI"])
+def test_fillers_dropped_from_the_mrz_name_are_restored_from_print(name_line):
+    result = select_from_rows("passport", ["Kusuma", "Rina Dewi", *build_mrz_rows(name_line, "C1234567")])
+
+    assert result.holder_name.value == "RINA DEWI KUSUMA"
+
+
+def test_wrapped_name_without_given_names_in_the_mrz_keeps_its_order():
+    rows = ["RINA DEWI", "KUSUMA", *build_mrz_rows("P<IDNRINA<DEWI<KUSUMA", "C1234567")]
+
+    assert select_from_rows("passport", rows).holder_name.value == "RINA DEWI KUSUMA"
+
+
+def test_start_of_a_visas_validity_ranks_below_an_unlabelled_issue_date():
+    rows = ["From\t04 MAR 2024", "", "", "", "20 FEB 2024", *build_mrz_rows("VCNLDKUSUMA<<RINA", "047718205")]
+
+    assert select_from_rows("visa", rows).issue_date.value == "2024-02-20"
