@@ -43,6 +43,8 @@ def select_authority(
 def format_authority(text: str) -> str:
     """Remove an article, the title of its head, a bracketed abbreviation and the full stop of a sentence."""
     text = re.sub(r"(?i)^(?:the |kepala |head of (?:the )?)| ?\([^)]*\)?$", "", collapse_whitespace(text))
+    # OCR often drops the space after a comma.
+    text = re.sub(r",(?=[^\W\d])", ", ", text)
     # On a passport, the next numbered label can follow on the same line.
     text = re.sub(r"(?<=[A-Z.]{2}) \d\d?\.? \w[a-z].*", "", text)
     return re.sub(r"(?<=\w{4})\.$", "", text).strip(" ,;-")

@@ -91,3 +91,7 @@ def test_start_of_a_visas_validity_ranks_below_an_unlabelled_issue_date():
     rows = ["From\t04 MAR 2024", "", "", "", "20 FEB 2024", *build_mrz_rows("VCNLDKUSUMA<<RINA", "047718205")]
 
     assert select_from_rows("visa", rows).issue_date.value == "2024-02-20"
+
+
+def test_space_after_a_comma_in_the_authority_is_restored():
+    assert select_from_rows("passport", ["Authority\tKBRI,SINGAPURA"]).authority.value == "KBRI, SINGAPURA"
