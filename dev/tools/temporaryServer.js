@@ -8,10 +8,10 @@ const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { promisify } = require('node:util');
 
-const { findFreePort, isListening } = require('./ports');
 const { createServerEnvironment, PYTHON_PATH, SERVER_DIRECTORY } = require('./serverEnvironment');
 
 const START_TIMEOUT_MS = 90_000;
+const ADDRESS_PATTERN = /running on (http:\/\/[\d.:]+) /;
 const KEY_FILE_NAME = 'integration-key';
 const DELETE_REDIS_KEYS_SCRIPT = `
 import os, redis
@@ -48,7 +48,7 @@ async function startProcess(args, environment, isReady) {
   [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => (output += chunk)));
 
   const deadline = performance.now() + START_TIMEOUT_MS;
-  while (!(await isReady(output))) {
+  while (!isReady(output)) {
     if (child.exitCode !== null || performance.now() > deadline) {
       child.kill('SIGKILL');
       throw new Error(`The process with args=${args.join(' ')} did not start:\n${output}`);
@@ -75,7 +75,6 @@ async function startServer({ templateDirectory, hasWorker = false, environment: 
     REDIS_KEY_PREFIX: `seabag-test-${randomUUID()}`,
   };
   const environment = { ...baseEnvironment, ...overrides };
-  const port = await findFreePort();
   const processes = [];
 
   async function startTrackedProcess(args, isReady) {
@@ -91,8 +90,8 @@ async function startServer({ templateDirectory, hasWorker = false, environment: 
     );
   const [api, worker] = await Promise.all([
     startTrackedProcess(
-      `uvicorn config.asgi:application --port ${port} --ws-ping-interval 55 --ws-ping-timeout 55`.split(' '),
-      () => isListening(port),
+      'uvicorn config.asgi:application --port 0 --ws-ping-interval 55 --ws-ping-timeout 55'.split(' '),
+      (output) => ADDRESS_PATTERN.test(output),
     ),
     hasWorker ? startWorker() : null,
   ]);
@@ -108,7 +107,7 @@ async function startServer({ templateDirectory, hasWorker = false, environment: 
   }
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url: api.getOutput().match(ADDRESS_PATTERN)[1],
     integrationKey: fs.readFileSync(path.join(directory, KEY_FILE_NAME), 'utf8'),
     api,
     worker,

@@ -10,7 +10,7 @@ const server = setUpServer();
 const findButton = (name) => screen.findByRole('button', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });
 
-test('acceptance check 4: Expiry alert', async () => {
+test('acceptance check 4: expiry alert', async () => {
   const user = await createCrewMember(server);
   await user.putDocument('coc', 60);
 
@@ -20,7 +20,7 @@ test('acceptance check 4: Expiry alert', async () => {
   expect(queryButton('Expiring: 1, within 90 days')).toBeOnTheScreen();
 });
 
-test('acceptance check 8: Readiness percentage', async () => {
+test('acceptance check 8: readiness percentage', async () => {
   const user = await createCrewMember(server);
   await user.putAssignment({
     readinessItems: [true, true, false, true].map((met, index) => ({ label: `Item ${index}`, met })),

@@ -42,7 +42,7 @@ test('the city list is not loaded at launch or to show saved cities', async () =
   expect(mockIsCityListLoaded).toBe(false);
 });
 
-test('acceptance check 10: Prayer times without location', async () => {
+test('acceptance check 10: prayer times without location', async () => {
   const device = createTestDevice();
   device.location.simulatePermission('denied');
   await openVoyage({ device });
